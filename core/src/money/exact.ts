@@ -25,7 +25,9 @@ export const toQuantity = (text: string): Quantity => scaledDecimal(text, QUANTI
 export const quantityText = (quantity: Quantity) => decimalText(quantity, QUANTITY_DECIMALS);
 
 export const toMicroCents = (cents: number): MicroCents => Math.round(cents * MICROS_PER_CENT);
-export const fromMicroCents = (price: MicroCents) => Math.round(price) / MICROS_PER_CENT;
+/** A balance can be too large for its millionths to be exact, and is whole cents anyway. */
+export const fromMicroCents = (price: MicroCents) =>
+  price > Number.MAX_SAFE_INTEGER ? Math.round(price / MICROS_PER_CENT) : Math.round(price) / MICROS_PER_CENT;
 
 /** For a numerator of 0 or more and a positive denominator. */
 export const divideHalfUp = (numerator: bigint, denominator: bigint) =>

@@ -39,11 +39,13 @@ export interface CurveFigures {
 /** `until` leaves out the days that only carry a series forward, and `closedBy` the month still running. */
 export function figuresOf({ from, daily, cumulative }: Curve, until: Day, closedBy: Day): CurveFigures {
   const days = until - from;
+  // A guarded day can lose more than was at work, and a growth below 0 has no yearly rate.
+  const growthBy = (index: number) => Math.max(0, 1 + cumulative[index]);
   let peak = 1;
   let worstFall = 0;
   for (let index = 1; index <= days; index++) {
-    peak = Math.max(peak, 1 + cumulative[index]);
-    worstFall = Math.max(worstFall, 1 - (1 + cumulative[index]) / peak);
+    peak = Math.max(peak, growthBy(index));
+    worstFall = Math.max(worstFall, 1 - growthBy(index) / peak);
   }
 
   const months: MonthResult[] = [];
@@ -61,7 +63,7 @@ export function figuresOf({ from, daily, cumulative }: Curve, until: Day, closed
   months.sort((a, b) => a.return - b.return);
 
   return {
-    yearlyRate: days >= 365 ? (1 + cumulative[days]) ** (365 / days) - 1 : null,
+    yearlyRate: days >= 365 ? growthBy(days) ** (365 / days) - 1 : null,
     worstFall,
     bestMonth: months.at(-1) ?? null,
     worstMonth: months[0] ?? null,
