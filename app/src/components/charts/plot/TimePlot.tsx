@@ -1,0 +1,52 @@
+import type { Day } from '@consolidation/core';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { CONTENT_WIDTH, GAP } from '../../../constants/look';
+import { useWording } from '../../../contexts/WordingProvider';
+import { Crosshair } from './Crosshair';
+import { frameOf, plotHeight } from './frame';
+import type { PlotData } from './plotData';
+import { PlotDrawing } from './PlotDrawing';
+import { ScrubSurface, type ScrubSurfaceProps } from './ScrubSurface';
+
+/** The page's gutter, and a panel's padding and border, on both sides. */
+const USUAL_MARGINS = 4 * GAP.md + 2;
+
+const usePlotHeight = () => plotHeight(useWindowDimensions().width, useTheme().textScale);
+
+/** Holds the plot's place while there is a message instead of lines. */
+export function PlotStandIn({ children }: { children?: ReactNode }) {
+  return <View style={{ minHeight: usePlotHeight(), justifyContent: 'center' }}>{children}</View>;
+}
+
+type TimePlotProps = Omit<ScrubSurfaceProps, 'span' | 'frame' | 'children'> & {
+  data: PlotData;
+  remarksOn?(day: Day): string[];
+};
+
+/** Lines over days, with a crosshair. Every line chart in the app is this one. */
+export function TimePlot({ data, remarksOn, ...surface }: TimePlotProps) {
+  const { write } = useWording();
+  const { textScale } = useTheme();
+  const height = usePlotHeight();
+  // Starting from the usual width lets the first frame have its lines.
+  const usualWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - USUAL_MARGINS;
+  const [width, setWidth] = useState(usualWidth);
+  const frame = useMemo(
+    () => frameOf(data, width, height, textScale, write),
+    [data, width, height, textScale, write],
+  );
+  return (
+    <View
+      testID="plot"
+      style={{ height }}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <PlotDrawing data={data} frame={frame} />
+      <ScrubSurface span={data.span} frame={frame} {...surface}>
+        <Crosshair data={data} frame={frame} scrub={surface.scrub} remarksOn={remarksOn} />
+      </ScrubSurface>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Position } from '@consolidation/core';
+import { Change } from '../../components/common/Change';
+import { Cells, Panel, Rule, Stack } from '../../components/common/layout';
+import { Stat } from '../../components/common/rows';
+import { Caption, Words } from '../../components/common/Words';
+import { useWording } from '../../contexts/WordingProvider';
+import { useSummary } from '../../hooks/usePortfolio';
+import { gainRate, totalsOf } from '../../utils/positionFigures';
+
+/** Without positions yet, it keeps its size and shows blanks. */
+export function Totals({ positions }: { positions: Position[] | undefined }) {
+  const { t, write } = useWording();
+  const summary = useSummary('ALL').data;
+  const totals = positions && totalsOf(positions);
+  const lastSync = summary?.lastSyncAt
+    ? t('home.lastSync', { time: write.moment(summary.lastSyncAt) })
+    : t('home.neverSynced');
+  return (
+    <Panel $raised $gap="sm">
+      <Stack $gap="none">
+        <Words ink="soft">{t('home.total')}</Words>
+        <Words testID="total-value" figures size="figure" weight="bold" maxFontSizeMultiplier={1.3}>
+          {totals ? write.reais(totals.valueCents) : '—'}
+        </Words>
+        <Caption>{summary ? lastSync : '\u00a0'}</Caption>
+      </Stack>
+      <Rule />
+      <Cells>
+        <Stat least={104} label={t('column.cost')}>
+          {totals ? write.reais(totals.costCents) : '—'}
+        </Stat>
+        <Stat least={200} label={t('home.gainOverCost')}>
+          {totals ? <Change cents={totals.gainCents} rate={gainRate(totals)} /> : '—'}
+        </Stat>
+      </Cells>
+    </Panel>
+  );
+}
