@@ -42,6 +42,9 @@ export interface DateReadings extends Record<DateOrder, Day | null> {
 
 const UNREADABLE: DateReadings = { dayFirst: null, monthFirst: null, wholeMonth: false };
 const LONGEST_DATE = 60;
+// One separator throughout, and no dot in a month, so that no number reads as a date.
+const DATE_IN_DIGITS = /^(\d{1,4}) ?([/. -]) ?(\d{1,2}) ?\2 ?(\d{1,4})$/;
+const MONTH_IN_DIGITS = /^(?:(\d{4})[/-](\d{1,2})|(\d{1,2})[/-](\d{4}))$/;
 const TIME_OF_DAY = /(?:t|,?\s+)\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?\s*(?:[ap]m)?\s*(?:z|[+-]\d{2}:?\d{2})?$/;
 
 /** 1 to 12 for a month's name or its abbreviation, in either language; otherwise 0. */
@@ -67,18 +70,11 @@ const oneDay = (day: Day | null, wholeMonth = false): DateReadings => ({
 const wholeMonthOf = (year: number, month: number) =>
   existingDay(year, month, 1) === null ? UNREADABLE : oneDay(dayOf(year, month + 1, 0), true);
 
-function withMonthName(month: number, [first, second]: string[]): DateReadings {
-  if (second === undefined) return wholeMonthOf(yearOf(first), month);
-  const [year, date] = first.length === 4 ? [first, second] : [second, first];
-  return oneDay(existingDay(yearOf(year), month, Number(date)));
-}
-
-function inDigits([first, second, third]: string[]): DateReadings {
-  if (third === undefined) {
-    const [year, month] = first.length === 4 ? [first, second] : [second, first];
-    return year.length === 4 ? wholeMonthOf(yearOf(year), Number(month)) : UNREADABLE;
+function inDigits(first: string, second: string, third: string): DateReadings {
+  if (first.length === 4) {
+    return third.length > 2 ? UNREADABLE : oneDay(existingDay(yearOf(first), Number(second), Number(third)));
   }
-  if (first.length === 4) return oneDay(existingDay(yearOf(first), Number(second), Number(third)));
+  if (first.length > 2) return UNREADABLE;
   return {
     dayFirst: existingDay(yearOf(third), Number(second), Number(first)),
     monthFirst: existingDay(yearOf(third), Number(first), Number(second)),
@@ -86,23 +82,37 @@ function inDigits([first, second, third]: string[]): DateReadings {
   };
 }
 
-export function readDate(text: string): DateReadings {
-  if (text.length > LONGEST_DATE) return UNREADABLE;
-  const bare = text.trim().toLowerCase().replace(TIME_OF_DAY, '');
-  // Two numbers are a month only with a slash or a dash between them: 10.2024 is as likely a value.
-  if (/^\d+[.,\s]\d+$/.test(bare) || /^\d+[.,]\d{3}[.,]\d+$/.test(bare)) return UNREADABLE;
-  const pieces = bare
-    .replace(/^((?:19|20)\d\d)([01]\d)(\d\d)$/, '$1-$2-$3')
+function withMonthName(text: string): DateReadings {
+  const pieces = text
     .replace(/(\d)(?:st|nd|rd|th|º)/, '$1')
     .split(/[\s/.,-]+/)
     .filter((piece) => piece !== '' && piece !== 'de');
-  if (pieces.length < 2 || pieces.length > 3) return UNREADABLE;
-  const numbers = pieces.filter((piece) => /^\d{1,4}$/.test(piece));
+  const numbers = pieces.filter((piece) => /^(\d{1,2}|\d{4})$/.test(piece));
   const words = pieces.filter((piece) => !numbers.includes(piece));
-  if (words.length === 0) return inDigits(numbers);
-  return words.length === 1 && monthNamed(words[0]) > 0
-    ? withMonthName(monthNamed(words[0]), numbers)
-    : UNREADABLE;
+  const month = words.length === 1 ? monthNamed(words[0]) : 0;
+  if (month === 0 || numbers.length === 0 || numbers.length > 2) return UNREADABLE;
+  const [first, second] = numbers;
+  if (second === undefined) {
+    // Spreadsheets write a month as "jan/24", but "24/jan" and "Jan 24" are days that lack their year.
+    const isYear = first.length === 4 || /^\D+[/-]\d\d$/.test(text);
+    return isYear ? wholeMonthOf(yearOf(first), month) : UNREADABLE;
+  }
+  const [year, date] = first.length === 4 ? [first, second] : [second, first];
+  return oneDay(existingDay(yearOf(year), month, Number(date)));
+}
+
+export function readDate(text: string): DateReadings {
+  if (text.length > LONGEST_DATE) return UNREADABLE;
+  const bare = text
+    .trim()
+    .toLowerCase()
+    .replace(TIME_OF_DAY, '')
+    .replace(/^((?:19|20)\d\d)([01]\d)(\d\d)$/, '$1-$2-$3');
+  const date = DATE_IN_DIGITS.exec(bare);
+  if (date) return inDigits(date[1], date[3], date[4]);
+  const month = MONTH_IN_DIGITS.exec(bare);
+  if (month) return wholeMonthOf(yearOf(month[1] ?? month[4]), Number(month[2] ?? month[3]));
+  return withMonthName(bare);
 }
 
 /** `order` is the user's own, or null where their language and region do not settle it. */
