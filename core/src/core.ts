@@ -23,5 +23,8 @@ export * from './returns/curve';
 export * from './returns/history';
 export * from './returns/ranges';
 export * from './returns/reports';
+export * from './sync/facts';
+export * from './sync/feed';
+export * from './sync/reconcile';
 export * from './text/dateText';
 export * from './text/numberText';
