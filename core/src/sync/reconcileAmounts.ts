@@ -39,14 +39,19 @@ function unreportedCents(from: Observation, to: Observation, reported: CashMovem
   return Math.abs(cents) > moved * (Math.abs(priceMove - 1) + PRICE_DOUBT) ? cents : 0;
 }
 
-function inferredFlow(from: Observation, to: Observation, reported: CashMovement[]): CashMovement[] {
+/** The least that must have been there for the movements never to take out more than there was. */
+function shortfallOf(movements: CashMovement[]): number {
+  let net = 0;
+  return movements.reduce((most, each) => Math.max(most, -(net += signedCents(each))), 0);
+}
+
+function inferredFlows(from: Observation, to: Observation, reported: CashMovement[]): CashMovement[] {
+  if (!isGone(from) && !isGone(to)) return flow(to.day, unreportedCents(from, to, reported));
   const unexplained = to.valueCents - from.valueCents - netOf(reported);
+  const arrived = isGone(from) ? Math.max(unexplained, shortfallOf(reported)) : 0;
   // Redeeming more than the last balance is a real gain. Whatever was left unredeemed just went away.
-  const left = isGone(to) && unexplained < 0;
-  const arrived = isGone(from) && unexplained > 0;
-  if (left) return flow(to.day, unexplained);
-  if (arrived) return flow(reported[0]?.day ?? to.day, unexplained);
-  return isGone(from) || isGone(to) ? [] : flow(to.day, unreportedCents(from, to, reported));
+  const left = isGone(to) ? Math.min(0, unexplained - arrived) : 0;
+  return [...flow(reported[0]?.day ?? to.day, arrived), ...flow(to.day, left)];
 }
 
 /** The history up to the first observation, with the money that it does not account for. */
@@ -77,7 +82,7 @@ export function reconcileAmounts(
     ...later.flatMap((to, index) => {
       const from = observations[index];
       const stretch = between(from.day, to.day);
-      return [...stretch, ...inferredFlow(from, to, stretch)];
+      return [...stretch, ...inferredFlows(from, to, stretch)];
     }),
   ]);
   const firstDay = movements[0]?.day;

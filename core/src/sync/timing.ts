@@ -36,11 +36,21 @@ export function inStep<Kind extends Movement>(
   unexplained: (from: Observation, to: Observation, movements: Kind[]) => number,
 ): Observation[] {
   const gap = (from: Observation, to: Observation) => unexplained(from, to, between(from.day, to.day));
+  const couldExplain = (open: number) => (movement: Kind) => open > 0 && sizeOf(movement) <= 2 * open;
+  // The movements that did not show in the first observation after them.
+  const unseen = new Set(
+    observations.slice(1).flatMap((to, index) => {
+      const from = observations[index];
+      return between(from.day, to.day).filter(couldExplain(gap(from, to)));
+    }),
+  );
   const closes = (open: number, from: Observation, to: Observation) =>
-    between(from.day, to.day).some((movement) => sizeOf(movement) <= 2 * open) && gap(from, to) < open / 2;
+    between(from.day, to.day).some((movement) => unseen.has(movement) && couldExplain(open)(movement)) &&
+    gap(from, to) < open / 2;
 
   // The first has nothing before it to disagree with, but it too may have come before its own day's trades.
   const [first, second] = observations;
+  for (const movement of between(first.day - 1, first.day)) unseen.add(movement);
   const firstCameEarly = second && closes(gap(first, second), { ...first, day: first.day - 1 }, second);
   const start = firstCameEarly ? 1 : 0;
 
