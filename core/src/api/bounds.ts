@@ -12,6 +12,7 @@ export const BOUNDS = {
   marksPerHolding: 5_000,
   holdingsPerUser: 2_000,
   tradesPerUser: 100_000,
+  marksPerUser: 500_000,
   institutionsPerUser: 100,
   textLength: 120,
   emailLength: 254,
