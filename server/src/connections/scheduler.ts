@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { followDigestToggles } from '../notices/digests';
+import { passOverUnwantedDigests } from '../notices/digests';
 import { withdrawConsents } from './consents';
 import { fewAtATime } from './fewAtATime';
 import { revokeDue } from './revocations';
@@ -13,7 +13,7 @@ const SYNCS_A_ROUND = 100;
 export async function runDueWork(context: Context): Promise<void> {
   const now = context.clock();
   await withdrawConsents(context, (eb) => eb('expires_at', '<=', now));
-  await followDigestToggles(context);
+  await passOverUnwantedDigests(context);
   await forgetOldJobs(context);
   const due = await context.db
     .selectFrom('connections')
