@@ -3,7 +3,7 @@ import { checked, InvalidInput, type MarketFileReport, seriesSchema } from '@con
 import type { Context } from '../context';
 import { isOutage } from '../database/outage';
 import { Refusal } from '../http/Refusal';
-import { importSeries, tidyCode } from './benchmarks';
+import { importSeries, type SeriesLabel, tidyCode } from './benchmarks';
 import { importPrices } from './closes';
 import { type FolderFile, holdsPrices, isUnchanged, listFolder, seriesNamedBy } from './folderFiles';
 import { FileFault } from './readers/FileFault';
@@ -87,11 +87,19 @@ export async function marketFileReports(context: Context): Promise<MarketFileRep
   });
 }
 
-/** A deleted series stays away until its file changes, and the file's report says so. */
-export async function noteSeriesDeleted(context: Context, code: string): Promise<void> {
+/**
+ * A deleted series stays away until its file changes, and the file's report says so. A file of the
+ * other kind was refused because of that series, so it is tried again.
+ */
+export async function noteSeriesDeleted(
+  context: Context,
+  deleted: Pick<SeriesLabel, 'code' | 'kind'>,
+): Promise<void> {
   const error = 'Its series was deleted. Remove this file, or save it again to load the series anew';
-  for (const { path, error: earlier } of (await lastReadings(context)).values()) {
-    if (earlier || tidyCode(seriesNamedBy(path)?.code ?? '') !== code) continue;
-    await context.db.updateTable('market_files').set({ error }).where('path', '=', path).execute();
+  for (const path of (await lastReadings(context)).keys()) {
+    const series = seriesNamedBy(path);
+    if (!series || tidyCode(series.code) !== deleted.code) continue;
+    const change = series.kind === deleted.kind ? { error } : { stamp: '' };
+    await context.db.updateTable('market_files').set(change).where('path', '=', path).execute();
   }
 }

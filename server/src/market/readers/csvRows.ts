@@ -23,7 +23,7 @@ function csvOptions(delimiter: string, visit: (row: Row) => void): Options {
     delimiter,
     bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: true,
+    trim: true,
     relax_quotes: true,
     relax_column_count: true,
     skip_empty_lines: true,
@@ -75,6 +75,6 @@ export async function visitRows(
     await pipeline(inTurns(file.chunks()), parse({ ...options, from_line: firstLine }).resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new FileFault('this row opens a quote and does not close it, or is far too long', lastLine + 1);
+    throw new FileFault('this row has a quote that is stray or left open, or is far too long', lastLine + 1);
   }
 }

@@ -72,7 +72,8 @@ export function findLayout(file: MarketFile, roles: Role[]): Layout {
   );
   const { delimiter, header, preamble, data, namedRoles } = sketch;
   if (data.length === 0 && namedRoles < roles.length) {
-    if (preamble.length === 0) throw new FileFault('The file is empty, or is not CSV text');
+    if (preamble.length === 0)
+      throw new FileFault('the file is empty, is not CSV text, or leaves a quote open', 1);
     const { line, cells } = preamble.find(mayBeBrokenData) ?? preamble[0];
     throw new FileFault(`expected a date and a value, but found ${quoted(cells.join(' '))}`, line);
   }
@@ -80,6 +81,10 @@ export function findLayout(file: MarketFile, roles: Role[]): Layout {
   const columns = { date: -1, value: -1, ticker: -1 };
   for (const role of roles) columns[role] = columnFor(role, sketch, model);
   const lastNeeded = Math.max(...Object.values(columns), ...columnsHolding(data, model, isNumber));
-  const firstLine = (header ?? preamble.find(mayBeBrokenData) ?? model).line;
+  // A title above a header may hold a date or a figure, but it does not have a row's cells.
+  const mayBeRow = (row: Row) =>
+    mayBeBrokenData(row) &&
+    (!header || (/^\d/.test(row.cells[columns.date]) && isNumber(row.cells[columns.value] ?? '')));
+  const firstLine = Math.min(model.line, preamble.find(mayBeRow)?.line ?? Infinity);
   return { delimiter, firstLine, header, preamble, columns, model, fewestCells: lastNeeded + 1 };
 }

@@ -7,7 +7,8 @@ const HIGHEST_DAILY_RATE = 10;
 const HIGHEST_MONTHLY_RATE = 99;
 const LEVELS = { lowest: 1e-12, highest: 1e12 };
 
-const YEARLY = /\ba a\b|\baa\b|\bp a\b|ao ano|anual|annual|per (year|annum)|yearly|acumulad. (em )?12/;
+const YEARLY =
+  /\ba a\b|\baa\b|\bp a\b|ao ano|anualizad|taxa anual|annuali|(annual|yearly) rate|per (year|annum)|acumulad. (em )?12/;
 const DAILY = /\ba d\b|ao dia|per day|pct di?a|pct day/;
 const MONTHLY = /\ba m\b|ao me?s|mensal|monthly|per month/;
 
