@@ -203,7 +203,7 @@ export const english = {
   differences: {
     title: 'Return differences',
     points: 'Your difference',
-    ratio: 'You ÷ rate',
+    ratio: '% of the rate',
     inPoints: '{{points}} pts',
   },
   method: {

@@ -18,6 +18,7 @@ const Frame = styled(Tappable)<{ $emphasis: Emphasis; $ink: Ink }>`
   flex-direction: row;
   align-items: center;
   gap: ${GAP.sm}px;
+  max-width: 100%;
   min-height: ${({ $emphasis }) => ($emphasis === 'plain' ? TOUCH_SIZE : 48)}px;
   padding: ${GAP.xs}px ${({ $emphasis }) => ($emphasis === 'plain' ? 0 : GAP.sm + GAP.xs)}px;
   border-radius: ${CORNER.control}px;
@@ -52,7 +53,12 @@ export function ActionButton({
       ) : (
         glyph && <Glyph name={glyph} ink={ink} size={18} />
       )}
-      <Words size={emphasis === 'plain' ? 'small' : 'body'} weight="medium" ink={ink} align="center">
+      <Words
+        size={emphasis === 'plain' ? 'small' : 'body'}
+        weight="medium"
+        ink={ink}
+        align={emphasis === 'plain' ? 'left' : 'center'}
+      >
         {label}
       </Words>
     </Frame>

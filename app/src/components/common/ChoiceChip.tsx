@@ -71,6 +71,16 @@ export function ChoiceChip({
   );
 }
 
+/** Chips on one line, which scrolls sideways. */
+export const ChipStrip = styled.ScrollView.attrs({
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { gap: GAP.sm },
+})`
+  flex-grow: 0;
+`;
+
 export interface ChoiceGroupProps<Value> {
   label: string;
   choices: readonly Choice<Value>[];

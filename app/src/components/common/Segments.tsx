@@ -18,10 +18,11 @@ const Segment = styled(Tappable)`
 
 const Face = styled.View<{ $chosen: boolean }>`
   min-height: 32px;
-  padding: ${GAP.xs}px 6px;
+  margin: 0px 1px;
+  padding: ${GAP.xs}px 5px;
   justify-content: center;
   border-radius: ${CORNER.control}px;
-  background-color: ${({ theme, $chosen }) => ($chosen ? theme.ink.brand : 'transparent')};
+  background-color: ${({ theme, $chosen }) => ($chosen ? theme.ink.brand : theme.muted)};
 `;
 
 export function Segments<Value extends string>({ label, choices, value, onChange }: ChoiceGroupProps<Value>) {

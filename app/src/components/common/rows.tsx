@@ -85,10 +85,10 @@ export function FactRow({ label, children }: { label: string; children: ReactNod
   );
 }
 
-/** A small label over its figure. */
-export function Stat({ label, children, least }: { label: string; children: ReactNode; least?: number }) {
+/** A small label over its figure. Stats line up in columns, unless `snug` sizes each to its text. */
+export function Stat({ label, children, snug }: { label: string; children: ReactNode; snug?: boolean }) {
   return (
-    <Cell $least={least}>
+    <Cell style={snug && { flexBasis: 'auto' }}>
       <Caption>{label}</Caption>
       {typeof children === 'string' ? (
         <Words figures weight="medium">

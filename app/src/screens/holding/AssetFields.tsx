@@ -1,14 +1,14 @@
 import { ASSET_CLASSES, nameKey, tidyTicker } from '@consolidation/core';
 import { useController } from 'react-hook-form';
-import { ChipGroup, ChoiceChip } from '../../components/common/ChoiceChip';
-import { Panel, Row, Stack } from '../../components/common/layout';
+import { ChipGroup, ChipStrip, ChoiceChip } from '../../components/common/ChoiceChip';
+import { Panel, Stack } from '../../components/common/layout';
 import { ProblemText, TextField } from '../../components/common/TextField';
 import { Heading } from '../../components/common/Words';
 import { useWording } from '../../contexts/WordingProvider';
 import { useInstitutions, usePositions } from '../../hooks/usePortfolio';
 import { type HoldingControl, usualKeeping } from './typedHolding';
 
-const SUGGESTIONS = 4;
+const SUGGESTIONS = 6;
 
 /** A name from the list or any other. The user's own institutions are offered first. */
 function InstitutionField({ control }: { control: HoldingControl }) {
@@ -31,11 +31,11 @@ function InstitutionField({ control }: { control: HoldingControl }) {
         placeholder={t('form.institutionHint')}
         autoCapitalize="words"
       />
-      <Row $wrap>
+      <ChipStrip>
         {suggestions.slice(0, SUGGESTIONS).map((name) => (
           <ChoiceChip key={name} label={name} chosen={false} onPress={() => field.onChange(name)} />
         ))}
-      </Row>
+      </ChipStrip>
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import type { Position } from '@consolidation/core';
 import { Change } from '../../components/common/Change';
-import { Cells, Panel, Rule, Stack } from '../../components/common/layout';
+import { Panel, Row, Rule, Stack } from '../../components/common/layout';
 import { Stat } from '../../components/common/rows';
 import { Caption, Words } from '../../components/common/Words';
 import { useWording } from '../../contexts/WordingProvider';
@@ -25,14 +25,14 @@ export function Totals({ positions }: { positions: Position[] | undefined }) {
         <Caption>{summary ? lastSync : '\u00a0'}</Caption>
       </Stack>
       <Rule />
-      <Cells>
-        <Stat least={104} label={t('column.cost')}>
+      <Row $spread $wrap $top $gap="md">
+        <Stat snug label={t('column.cost')}>
           {totals ? write.reais(totals.costCents) : '—'}
         </Stat>
-        <Stat least={200} label={t('home.gainOverCost')}>
+        <Stat snug label={t('home.gainOverCost')}>
           {totals ? <Change cents={totals.gainCents} rate={gainRate(totals)} /> : '—'}
         </Stat>
-      </Cells>
+      </Row>
     </Panel>
   );
 }

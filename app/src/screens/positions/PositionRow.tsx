@@ -58,7 +58,7 @@ export const PositionRow = memo(function PositionRow({
         glyph={glyph}
         color={series[color]}
         title={shortName(position)}
-        detail={`${position.institution} · ${write.percent(position.share, position.share === 1 ? 0 : 1)}`}
+        detail={`${write.percent(position.share, position.share === 1 ? 0 : 1)} · ${position.institution}`}
         onPress={open}
         figures={
           <>

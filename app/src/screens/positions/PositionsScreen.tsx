@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { GlyphButton } from '../../components/common/ActionButton';
 import { BlankSlate } from '../../components/common/BlankSlate';
-import { ChoiceChip } from '../../components/common/ChoiceChip';
+import { ChipStrip, ChoiceChip } from '../../components/common/ChoiceChip';
 import { ListChip } from '../../components/common/ChoiceSheet';
-import { Row } from '../../components/common/layout';
 import { LongList, Page } from '../../components/common/Page';
 import { FactRow } from '../../components/common/rows';
 import { PriceSheet, shortName } from '../../components/holdings/PriceSheet';
@@ -50,7 +49,7 @@ function PositionList({ positions, route: { params = {} }, navigation }: Props &
 
   const header = (
     <>
-      <Row $wrap>
+      <ChipStrip>
         <ListChip<AssetClass | typeof ANY>
           label={t('form.assetClass')}
           idleText={t('positions.class')}
@@ -83,7 +82,7 @@ function PositionList({ positions, route: { params = {} }, navigation }: Props &
             onPress={() => setWithClosed(!withClosed)}
           />
         )}
-      </Row>
+      </ChipStrip>
       <FactRow label={t('positions.listed', { number: shown.length })}>
         {write.reais(totalsOf(shown).valueCents)}
       </FactRow>

@@ -1,9 +1,7 @@
-import { ScrollView } from 'react-native';
-import { GAP } from '../../../constants/look';
 import { useWording } from '../../../contexts/WordingProvider';
 import type { SlottedBenchmark } from '../../../hooks/useOverlays';
 import { Callout } from '../../common/Callout';
-import { ChoiceChip } from '../../common/ChoiceChip';
+import { ChipStrip, ChoiceChip } from '../../common/ChoiceChip';
 import { Row } from '../../common/layout';
 import { LineSample } from '../plot/markers';
 
@@ -37,13 +35,6 @@ export function OverlayChips({ benchmarks, chosen, several, onChange }: OverlayC
       {chips}
     </Row>
   ) : (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: GAP.sm }}
-      {...group}
-    >
-      {chips}
-    </ScrollView>
+    <ChipStrip {...group}>{chips}</ChipStrip>
   );
 }

@@ -89,12 +89,14 @@ export function PerformanceChart({ comparing = false, range, onRange }: Performa
       <Panel $gap="sm" testID="performance-chart" style={{ paddingVertical: 8 }}>
         <Row $spread $wrap>
           <ListChip {...picker} />
-          <Segments
-            label={t('chart.view')}
-            value={view}
-            onChange={setView}
-            choices={VIEWS.map((value) => ({ value, label: t(`column.${value}`) }))}
-          />
+          <View style={{ minWidth: 140 }}>
+            <Segments
+              label={t('chart.view')}
+              value={view}
+              onChange={setView}
+              choices={VIEWS.map((value) => ({ value, label: t(`column.${value}`) }))}
+            />
+          </View>
         </Row>
         {performance ? (
           <PerformancePlot

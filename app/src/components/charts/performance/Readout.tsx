@@ -1,21 +1,40 @@
 import type { Day } from '@consolidation/core';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { LEADING, TYPE_SIZE } from '../../../constants/look';
-import { useWording } from '../../../contexts/WordingProvider';
+import { useWording, type Wording } from '../../../contexts/WordingProvider';
 import { useSignal } from '../../../utils/signal';
 import { Change } from '../../common/Change';
 import { Cell, Row, Stack } from '../../common/layout';
 import { Caption, Words } from '../../common/Words';
 import type { Scrub } from '../plot/scrub';
+import { labelWidth } from '../plot/ticks';
 import { type ChartView, type Performance, standingOn } from './performance';
 import { gapSentence, NO_FIGURE, signsSentence, spanTitle, verdict } from './sentences';
+
+const ARROW_WIDTH = 22;
+
+/** Room for the longest return and gain of the span, so that the figures keep their places under the crosshair. */
+function figureWidths(performance: Performance | null, { write }: Wording) {
+  let rate = 0.1;
+  let cents = 100_000;
+  performance?.values.forEach((value, index) => {
+    rate = Math.max(rate, Math.abs(performance.curve.cumulative[index]));
+    cents = Math.max(cents, Math.abs(value - performance.invested[index]));
+  });
+  const mark = performance?.estimated.includes(1) ? '≈ ' : '';
+  return {
+    rate: ARROW_WIDTH + labelWidth(mark + write.signedPercent(rate), TYPE_SIZE.title),
+    gain: ARROW_WIDTH + labelWidth(mark + write.signedReais(cents), TYPE_SIZE.body),
+  };
+}
 
 interface FiguresProps {
   title: string;
   standing?: ReturnType<typeof standingOn>;
   sentence: string;
+  widths: ReturnType<typeof figureWidths>;
   /** Tells the figures under the crosshair from those at rest. */
   testID: string;
 }
@@ -24,7 +43,7 @@ const Label = memo(function Label({ text }: { text: string }) {
   return <Caption>{text}</Caption>;
 });
 
-function Figures({ title, standing, sentence, testID }: FiguresProps) {
+function Figures({ title, standing, sentence, widths, testID }: FiguresProps) {
   const { t } = useWording();
   const twoLines = 2 * Math.round(TYPE_SIZE.small * LEADING * useTheme().textScale);
   const blank = (
@@ -38,7 +57,7 @@ function Figures({ title, standing, sentence, testID }: FiguresProps) {
         {title}
       </Caption>
       <Row $wrap>
-        <Cell $least={118}>
+        <Cell $least={widths.rate}>
           <Label text={t('column.return')} />
           {standing ? (
             <Change
@@ -52,7 +71,7 @@ function Figures({ title, standing, sentence, testID }: FiguresProps) {
             blank
           )}
         </Cell>
-        <Cell $least={164}>
+        <Cell $least={widths.gain}>
           <Label text={t('column.gain')} />
           {standing ? (
             <View style={{ minHeight: Math.round(TYPE_SIZE.title * LEADING), justifyContent: 'center' }}>
@@ -76,7 +95,11 @@ function Figures({ title, standing, sentence, testID }: FiguresProps) {
   );
 }
 
-export const BlankReadout = () => <Figures testID="readout-blank" title={'\u00a0'} sentence="" />;
+export function BlankReadout() {
+  return (
+    <Figures testID="readout-blank" title={'\u00a0'} sentence="" widths={figureWidths(null, useWording())} />
+  );
+}
 
 interface ReadoutProps {
   performance: Performance;
@@ -85,7 +108,9 @@ interface ReadoutProps {
   scrub: Scrub;
 }
 
-const AtRest = memo(function AtRest({ performance, view, isCustom }: Omit<ReadoutProps, 'scrub'>) {
+type Shown = Omit<ReadoutProps, 'scrub'> & Pick<FiguresProps, 'widths'>;
+
+const AtRest = memo(function AtRest({ performance, view, isCustom, widths }: Shown) {
   const wording = useWording();
   const [first] = performance.comparisons;
   const signs = signsSentence(performance, wording);
@@ -93,6 +118,7 @@ const AtRest = memo(function AtRest({ performance, view, isCustom }: Omit<Readou
     <>
       <Figures
         testID="readout"
+        widths={widths}
         title={spanTitle(performance, isCustom, wording)}
         standing={standingOn(performance, performance.span.to)}
         sentence={first ? verdict(performance, first, view, wording) : ''}
@@ -102,7 +128,7 @@ const AtRest = memo(function AtRest({ performance, view, isCustom }: Omit<Readou
   );
 });
 
-function OnDay({ performance, view, day }: Pick<ReadoutProps, 'performance' | 'view'> & { day: Day }) {
+function OnDay({ performance, view, widths, day }: Shown & { day: Day }) {
   const wording = useWording();
   const [first] = performance.comparisons;
   const standing = standingOn(performance, day);
@@ -116,6 +142,7 @@ function OnDay({ performance, view, day }: Pick<ReadoutProps, 'performance' | 'v
   return (
     <Figures
       testID="scrubbed"
+      widths={widths}
       title={standing.estimated ? wording.t('chart.estimatedDay', { date }) : date}
       standing={standing}
       sentence={sentence}
@@ -128,14 +155,16 @@ const OVER = { ...StyleSheet.absoluteFill, overflow: 'hidden' } as const;
 /** The figures for the range. A day's figures cover them without taking their room, so the plot never moves under a finger. */
 export function Readout({ scrub, ...shown }: ReadoutProps) {
   const day = useSignal(scrub.day);
+  const wording = useWording();
+  const widths = useMemo(() => figureWidths(shown.performance, wording), [shown.performance, wording]);
   return (
     <View>
       <View style={day !== null && { opacity: 0 }}>
-        <AtRest {...shown} />
+        <AtRest {...shown} widths={widths} />
       </View>
       {day !== null && (
         <View aria-hidden style={OVER}>
-          <OnDay {...shown} day={day} />
+          <OnDay {...shown} widths={widths} day={day} />
         </View>
       )}
     </View>
