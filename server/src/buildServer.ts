@@ -22,7 +22,7 @@ import { noticeRoutes } from './notices/routes';
 import { portfolioRoutes } from './portfolio/routes';
 import { usageRoutes } from './usage/routes';
 
-export const API_FEATURES = [
+const API_FEATURES = [
   healthRoutes,
   authRoutes,
   resetRoutes,

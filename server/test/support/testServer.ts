@@ -39,6 +39,8 @@ export interface TestServerOptions extends Pick<ServerOptions, 'webDir' | 'timer
   env?: Record<string, string>;
   settings?: Partial<Settings>;
   now?: string;
+  /** Keeps failures that the test provokes out of its output. */
+  quiet?: boolean;
   /** Starts on this one, and leaves it in place on closing. */
   installation?: Installation;
 }
@@ -62,7 +64,7 @@ export async function startTestServer(kind: DatabaseKind, options: TestServerOpt
         info: (text) => logged.push(text),
         error(text, cause) {
           logged.push(text);
-          if (cause) console.error(text, cause);
+          if (cause && !options.quiet) console.error(text, cause);
         },
       },
     },
