@@ -17,11 +17,14 @@ interface ReadyReply {
   body: string | Buffer;
 }
 
+/** A copy, because zlib's result can be a slice that keeps a far larger buffer alive. */
+const gzipped = async (json: string) =>
+  Buffer.from(new Uint8Array(await promisify(gzip)(json, { level: 3, chunkSize: 1 << 16 })).buffer);
+
 async function readied(value: unknown): Promise<ReadyReply> {
   const json = JSON.stringify(value);
   const zipped = json.length >= SMALLEST_ZIPPED;
-  // A copy, because zlib's result can be a slice that keeps a far larger buffer alive.
-  const body = zipped ? Buffer.from(await promisify(gzip)(json, { level: 3, chunkSize: 1 << 16 })) : json;
+  const body = zipped ? await gzipped(json) : json;
   return { etag: `W/"${createHash('sha1').update(body).digest('base64url')}"`, zipped, body };
 }
 

@@ -6,6 +6,7 @@ import { readLedgers } from '../holdings/readLedgers';
 import { pack, PACKING_FORMAT, unpack } from './packing';
 
 const CACHE_BYTES = 16e6;
+const CACHE_USERS = 250;
 const BYTES_PER_DAY = 25;
 const BYTES_PER_POSITION = 800;
 
@@ -22,6 +23,7 @@ function bytesOf({ total, byClass, byInstitution, positions }: Consolidation): n
 /** Gives snapshots from memory, else from the database, else anew. So no import or midnight touches every user. */
 export class SnapshotStore {
   private readonly recent = new LRUCache<string, { stamp: string; consolidation: Consolidation }>({
+    max: CACHE_USERS,
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ consolidation }) => bytesOf(consolidation),
   });

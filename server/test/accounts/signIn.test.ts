@@ -33,7 +33,7 @@ describe.each(DATABASES)('signing in, on %s', (kind) => {
   it('ends an access token after 15 minutes, and a sign-in after 90 unused days', async () => {
     server.clock.advance(15 * 60_000);
     expect((await server.user.send('GET', '/me')).status).toBe(401);
-    for (const _ of [1, 2]) {
+    for (let use = 0; use < 2; use++) {
       server.clock.advance(89 * DAY_MS);
       expect((await refresh()).body.refreshToken).toBe(server.user.refreshToken);
     }

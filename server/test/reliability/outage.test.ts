@@ -10,11 +10,15 @@ async function startRelay(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
   const cut = () => sockets.forEach((socket) => socket.destroy());
-  const line = { cutAt: null as string | null };
+  // What the server sends can cut the line, or make its connection go silent for good.
+  const line: { cutAt?: string; silentAt?: string } = {};
   const relay = createServer((near) => {
     const far = connect(Number(target.port || 5432), target.hostname);
     for (const socket of [near, far]) sockets.add(socket.on('error', cut));
-    near.on('data', (bytes) => line.cutAt && bytes.includes(line.cutAt) && cut());
+    near.on('data', (bytes) => {
+      if (line.cutAt && bytes.includes(line.cutAt)) cut();
+      if (line.silentAt && bytes.includes(line.silentAt)) far.unpipe(near);
+    });
     near.pipe(far).pipe(near);
   });
   const listen = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
@@ -59,11 +63,19 @@ describe.each(POSTGRES_ONLY)('%s going away', (kind) => {
     expect((await user.get('/portfolio')).body.valueCents).toBe(250_000);
   });
 
+  it('without a word gives a 503, and that connection is not used again', async () => {
+    const { relay, user } = await startBehindRelay();
+    relay.line.silentAt = 'begin';
+    expect((await user.post('/holdings', shares())).status).toBe(503);
+    delete relay.line.silentAt;
+    expect((await user.post('/holdings', shares())).status).toBe(201);
+  });
+
   it('in the middle of a save keeps none of it', async () => {
     const { relay, user } = await startBehindRelay();
     relay.line.cutAt = 'insert into "marks"';
     expect((await user.post('/holdings', shares())).status).toBe(503);
-    relay.line.cutAt = null;
+    delete relay.line.cutAt;
     expect((await user.get('/holdings')).body).toEqual([]);
     expect((await user.post('/holdings', shares())).status).toBe(201);
   });
