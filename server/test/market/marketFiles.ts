@@ -26,7 +26,8 @@ async function read(content: string | Buffer, reader) {
   }
 }
 
-const byDate = ({ days, values }, scale = 1) => days.map((day, index) => [toIso(day), values[index] / scale]);
+const byDate = ({ days, values }, scale = 1) =>
+  Array.from(days, (day, index) => [toIso(day), values[index] / scale]);
 
 /** As `[date, value]` pairs. */
 export async function seriesIn(content: string | Buffer, kind: SeriesKind) {

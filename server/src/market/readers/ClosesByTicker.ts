@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   BOUNDS,
+  type DatedSeries,
   type Day,
   type MicroCents,
   MICROS_PER_CENT,
@@ -9,11 +10,11 @@ import {
 } from '@consolidation/core';
 import { FILE_BOUNDS } from './fileBounds';
 import { FileFault, quoted } from './FileFault';
-import { PointList, type Points } from './PointList';
+import { PointList } from './PointList';
 
 export interface ClosesContent {
   /** In micro-cents. */
-  byTicker: Map<string, Points>;
+  byTicker: Map<string, DatedSeries>;
   skippedRows: number;
 }
 
@@ -36,7 +37,7 @@ export class ClosesByTicker {
   }
 
   async content(skippedRows: number): Promise<ClosesContent> {
-    const byTicker = new Map<string, Points>();
+    const byTicker = new Map<string, DatedSeries>();
     for (const [ticker, list] of this.lists) {
       byTicker.set(ticker, list.inOrder(ticker));
       if (byTicker.size % TICKERS_PER_TURN === 0) await nextTurn();

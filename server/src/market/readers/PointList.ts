@@ -1,42 +1,52 @@
-import { type Day, toIso } from '@consolidation/core';
+import { type DatedSeries, type Day, toIso } from '@consolidation/core';
 import { FileFault } from './FileFault';
 
-/** Ascending, with one value a day. */
-export interface Points {
-  days: Day[];
-  values: number[];
+const FIRST_CAPACITY = 4;
+
+function enlarged<List extends Int32Array | Float64Array>(list: List, larger: List): List {
+  larger.set(list);
+  return larger;
 }
 
-/** One series' or ticker's points in the file's order, each with its line. */
+/** One series' or ticker's points in the file's order, each with its line. Typed arrays keep millions of them small. */
 export class PointList {
-  private readonly days: Day[] = [];
-  private readonly values: number[] = [];
-  private readonly lines: number[] = [];
+  private days = new Int32Array(FIRST_CAPACITY);
+  private values = new Float64Array(FIRST_CAPACITY);
+  private lines = new Int32Array(FIRST_CAPACITY);
+  private count = 0;
 
   add(day: Day, value: number, line: number): void {
-    this.days.push(day);
-    this.values.push(value);
-    this.lines.push(line);
+    if (this.count === this.days.length) {
+      const capacity = Math.ceil(1.5 * this.count);
+      this.days = enlarged(this.days, new Int32Array(capacity));
+      this.values = enlarged(this.values, new Float64Array(capacity));
+      this.lines = enlarged(this.lines, new Int32Array(capacity));
+    }
+    this.days[this.count] = day;
+    this.values[this.count] = value;
+    this.lines[this.count++] = line;
   }
 
   /** A row given twice counts once. A date with two values is refused. */
-  inOrder(subject: string): Points {
-    const { days, values, lines } = this;
+  inOrder(subject: string): DatedSeries {
+    const { lines, count } = this;
+    const days = this.days.subarray(0, count);
+    const values = this.values.subarray(0, count);
     if (days.every((day, index) => index === 0 || day > days[index - 1])) return { days, values };
-    const points: Points = { days: [], values: [] };
-    let kept = -1;
+    const kept: number[] = [];
     for (const index of [...days.keys()].sort((a, b) => days[a] - days[b])) {
-      if (days[index] !== days[kept]) {
-        points.days.push(days[index]);
-        points.values.push(values[index]);
-        kept = index;
-      } else if (values[index] !== values[kept]) {
+      const last = kept[kept.length - 1];
+      if (days[index] !== days[last]) kept.push(index);
+      else if (values[index] !== values[last]) {
         throw new FileFault(
-          `${subject} has two different values for ${toIso(days[index])}, here and on line ${lines[kept]}`,
+          `${subject} has two different values for ${toIso(days[index])}, here and on line ${lines[last]}`,
           lines[index],
         );
       }
     }
-    return points;
+    return {
+      days: Int32Array.from(kept, (index) => days[index]),
+      values: Float64Array.from(kept, (index) => values[index]),
+    };
   }
 }

@@ -1,7 +1,7 @@
 /** The stated limits of one market file. A year of COTAHIST is about 90 MB zipped and 700 MB of text. */
 export const FILE_BOUNDS = {
   seriesBytes: 10e6,
-  closesCsvBytes: 60e6,
+  closesCsvBytes: 50e6,
   zipBytes: 250e6,
   cotahistBytes: 1500e6,
   closes: 4_000_000,

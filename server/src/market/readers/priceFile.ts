@@ -17,7 +17,13 @@ async function readClosesCsv(file: MarketFile): Promise<ClosesContent> {
   }
   const layout = findLayout(file, ['ticker', 'date', 'value']);
   const tickers: string[] = [];
-  const table = await readTable(file, layout, ({ cells }) => tickers.push(cells[layout.columns.ticker]));
+  // Each spelling is kept once, rather than once a row.
+  const spellings = new Map<string, string>();
+  const table = await readTable(file, layout, ({ cells }) => {
+    const ticker = cells[layout.columns.ticker];
+    if (!spellings.has(ticker)) spellings.set(ticker, ticker);
+    tickers.push(spellings.get(ticker) ?? ticker);
+  });
   const { dayAt, values } = table.settle((reais) => canBeClose(toMicros(reais)));
   const { percentage } = table.numbers;
   if (percentage) throw new FileFault(`${quoted(percentage.text)} is not a price`, percentage.line);

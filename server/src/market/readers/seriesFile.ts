@@ -1,4 +1,4 @@
-import { monthEnd, type SeriesKind } from '@consolidation/core';
+import { type DatedSeries, monthEnd, type SeriesKind } from '@consolidation/core';
 import { isCotahist } from './cotahist';
 import type { DatedValues } from './DatedValues';
 import { FILE_BOUNDS } from './fileBounds';
@@ -6,7 +6,7 @@ import { FileFault, FileTooLarge } from './FileFault';
 import { gridDelimiter, readIndexGrid } from './indexGrid';
 import { findLayout } from './layout';
 import type { MarketFile } from './marketFile';
-import { PointList, type Points } from './PointList';
+import { PointList } from './PointList';
 import {
   canBe,
   type Caption,
@@ -18,7 +18,7 @@ import {
 import { readTable } from './table';
 
 export interface SeriesContent {
-  points: Points;
+  points: DatedSeries;
   skippedRows: number;
 }
 
