@@ -107,6 +107,7 @@ describe('COTAHIST', () => {
     ['a cut line', file.slice(0, 400), 2, /153 characters/],
     ['a shifted line', file.replace('MADE UP', 'MADE  UP'), 2, /246 characters/],
     ['a letter in the close', file.replace('0000000002100', '00000000021x0'), 2, /close/],
+    ['a letter in the market', file.replace('010MADE', '01xMADE'), 2, /market/],
     ['a date that does not exist', file.replace('20240115', '20240230'), 2, /not a date/],
     ['a factor of 0', cotahist([quote('ABCD3', '20240102', 1, { factor: 0 })]), 2, /factor/],
     ['two closes for a day', cotahist([...quotes, quote('ABCD3', '20240102', 1)]), 7, /two different/],

@@ -17,7 +17,7 @@ const FIELDS = {
 } as const;
 const LINE_LENGTH = 245;
 const [HEADER, QUOTE, TRAILER] = ['00', '01', '99'];
-const SPOT_MARKET = '010';
+const SPOT_MARKET = 10;
 
 type Field = keyof typeof FIELDS;
 
@@ -73,7 +73,7 @@ export async function readCotahist(file: MarketFile): Promise<ClosesContent> {
         line,
       );
     }
-    if (fieldOf(text, 'market') !== SPOT_MARKET) return;
+    if (numberOf(text, 'market', line) !== SPOT_MARKET) return;
     const cents = numberOf(text, 'close', line);
     if (cents === 0) return void skippedRows++;
     const factor = numberOf(text, 'quotation factor', line);
