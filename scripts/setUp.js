@@ -2,6 +2,7 @@
 import { build, TARGETS } from './build.js';
 import { install, INSTALLING } from './install.js';
 import { stop } from './run.js';
+import { undoGlobalLink } from './undoGlobalLink.js';
 
 const [major, minor] = process.versions.node.split('.').map(Number);
 if (major < 20 || (major === 20 && minor < 19))
@@ -12,6 +13,7 @@ if (!named.every((name) => Object.hasOwn(TARGETS, name)))
   stop(`Name any of: ${Object.keys(TARGETS).join(', ')}`);
 
 if (!process.env[INSTALLING]) {
+  undoGlobalLink();
   install();
   for (const name of named.length > 0 ? named : Object.keys(TARGETS)) await build(name);
 }
