@@ -13,8 +13,9 @@ import { investor } from './support/liveBackend';
 configure({ asyncUtilTimeout: 20_000 });
 
 const HIDDEN = { includeHiddenElements: true };
-const press = async (name) => fireEvent.press((await screen.findAllByText(name))[0]);
-const pressLabel = async (label) => fireEvent.press((await screen.findAllByLabelText(label))[0]);
+const pressFirst = ([element]) => act(async () => fireEvent.press(element));
+const press = async (name) => pressFirst(await screen.findAllByText(name));
+const pressLabel = async (label) => pressFirst(await screen.findAllByLabelText(label));
 
 async function openApp() {
   await signIn(investor);

@@ -2,7 +2,7 @@ import { toDay } from '@consolidation/core';
 import { frameOf } from '../src/components/charts/plot/frame';
 import { markerPath } from '../src/components/charts/plot/markers';
 import { strokesOf } from '../src/components/charts/plot/plotData';
-import { labelWidth } from '../src/components/charts/plot/ticks';
+import { labelWidth } from '../src/utils/labelWidth';
 import { notationFor } from '../src/utils/notation';
 
 const english = notationFor('en', 'R$', 'US');

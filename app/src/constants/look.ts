@@ -70,3 +70,6 @@ export const TYPEFACE = {
 } as const;
 export const TOUCH_SIZE = 44;
 export const CONTENT_WIDTH = 760;
+
+/** The room inside a panel: the page's gutter, and the panel's padding and border, come off both sides. */
+export const panelWidth = (windowWidth: number) => Math.min(windowWidth, CONTENT_WIDTH) - 4 * GAP.md - 2;

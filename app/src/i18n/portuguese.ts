@@ -288,7 +288,7 @@ export const portuguese: Translation<typeof english> = {
     sort: 'Ordem',
     sortBy: 'Ordenar por',
     order: { value: 'Maior valor', gain: 'Maior ganho', gainRate: 'Maior ganho em %', name: 'Nome' },
-    showClosed: 'Mostrar encerradas',
+    showClosed: 'Encerradas',
     closed: 'Encerrada',
     listed: 'Posições: {{number}}',
     share: '{{share}} da carteira',

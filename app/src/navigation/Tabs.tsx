@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
 import { Glyph } from '../components/common/Glyph';
 import { TYPE_SIZE, TYPEFACE } from '../constants/look';
@@ -14,6 +15,9 @@ import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import { PositionsScreen } from '../screens/positions/PositionsScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import type { TabParams } from './routeParams';
+
+// Off by default on the web, where a tab behind the open one would stay within the keyboard's reach.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -43,7 +47,13 @@ export function Tabs() {
           tabBarInactiveTintColor: ink.soft,
           tabBarAllowFontScaling: false,
           tabBarStyle: { height: 60 + bottom },
-          tabBarLabelStyle: { fontFamily: TYPEFACE.medium, fontSize: TYPE_SIZE.caption, lineHeight: 16 },
+          tabBarLabelStyle: {
+            fontFamily: TYPEFACE.medium,
+            fontSize: TYPE_SIZE.caption,
+            lineHeight: 16,
+            marginHorizontal: -5,
+            maxWidth: 120,
+          },
           tabBarIcon: ({ focused, color }) => (
             <Glyph
               name={focused ? GLYPHS[route.name] : `${GLYPHS[route.name]}-outline`}

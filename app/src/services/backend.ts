@@ -60,8 +60,7 @@ backend.interceptors.response.use(
   (error: AxiosError<ProblemReply> | Error) => {
     if (!axios.isAxiosError<ProblemReply>(error)) throw error;
     const { response, config } = error;
-    const answered =
-      response && (!GATEWAY_STATUSES.includes(response.status) || response.data?.code === 'connector_failed');
+    const answered = response && !GATEWAY_STATUSES.includes(response.status);
     reachable.set(Boolean(answered));
     if (!answered) throw new Failure('offline');
     if (response.status !== 401 || !config || config.anonymous || config.retried)

@@ -58,7 +58,7 @@ export function FlashStack() {
   return (
     <Layer $gap="sm" $top={top}>
       {messages.map((message) => (
-        <Bubble $raised $gap="sm" key={message.text}>
+        <Bubble raised $gap="sm" key={message.text}>
           <Glyph name={KINDS[message.kind].glyph} ink={KINDS[message.kind].ink} />
           <Fill style={{ paddingVertical: GAP.sm }}>
             <Words role="alert" weight="medium">

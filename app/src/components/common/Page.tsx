@@ -66,6 +66,7 @@ export function Page({ title, isTab, banded, action, footer, children }: PagePro
                 size={isTab ? 'title' : 'heading'}
                 ink={banded ? 'onBand' : 'main'}
                 numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
               >
                 {title}
               </Heading>

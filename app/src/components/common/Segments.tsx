@@ -1,4 +1,5 @@
 import { RANGE_NAMES, type RangeName } from '@consolidation/core';
+import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { CORNER, GAP } from '../../constants/look';
 import { useWording } from '../../contexts/WordingProvider';
@@ -25,7 +26,13 @@ const Face = styled.View<{ $chosen: boolean }>`
   background-color: ${({ theme, $chosen }) => ($chosen ? theme.ink.brand : theme.muted)};
 `;
 
-export function Segments<Value extends string>({ label, choices, value, onChange }: ChoiceGroupProps<Value>) {
+export function Segments<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+  children,
+}: ChoiceGroupProps<Value> & { children?: ReactNode }) {
   return (
     <Strip role="radiogroup" aria-label={label}>
       {choices.map((choice) => {
@@ -46,11 +53,14 @@ export function Segments<Value extends string>({ label, choices, value, onChange
           </Segment>
         );
       })}
+      {children}
     </Strip>
   );
 }
 
-export function RangePicker(props: Pick<ChoiceGroupProps<RangeName>, 'value' | 'onChange'>) {
+export function RangePicker(
+  props: Pick<ChoiceGroupProps<RangeName>, 'value' | 'onChange'> & { children?: ReactNode },
+) {
   const { t } = useWording();
   const choices = RANGE_NAMES.map((value) => ({ value, label: t(`range.${value}`) }));
   return <Segments label={t('range.label')} choices={choices} {...props} />;

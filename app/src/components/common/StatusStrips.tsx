@@ -37,7 +37,7 @@ export function StatusStrips() {
       {offline && <OfflineStrip />}
       {demo && (
         <Strip $tint="brand">
-          <Words size="caption" weight="medium" ink="brand">
+          <Words size="caption" weight="medium" ink="brand" maxFontSizeMultiplier={1.3}>
             {t('state.sample')}
           </Words>
         </Strip>

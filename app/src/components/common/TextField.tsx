@@ -19,7 +19,9 @@ const Box = styled(Row)<{ $border: string; $focused: boolean }>`
 `;
 
 // The box around it shows the focus.
-const Entry = styled.TextInput.attrs({ style: { outlineWidth: 0, outlineStyle: 'solid' } })`
+const NO_OUTLINE = { outlineWidth: 0, outlineStyle: 'solid' } as const;
+
+const Entry = styled.TextInput`
   flex: 1;
   min-width: 0px;
   min-height: 44px;
@@ -80,6 +82,7 @@ export function TextBox({
           aria-label={label}
           aria-invalid={Boolean(problem)}
           autoCorrect={false}
+          style={NO_OUTLINE}
           placeholderTextColor={theme.placeholder}
           onFocus={(event) => {
             setFocused(true);

@@ -11,10 +11,12 @@ export interface WordsProps extends TextProps {
   figures?: boolean;
 }
 
-type Styling = Required<Pick<WordsProps, 'size' | 'weight' | 'ink' | 'align' | 'figures'>>;
+type Styling = Required<Pick<WordsProps, 'size' | 'weight' | 'ink' | 'align' | 'figures'>> & {
+  largest: number;
+};
 
 const Styled = styled.Text<{ $: Styling }>(({ theme, $ }) => {
-  const size = TYPE_SIZE[$.size] * theme.manualTextScale;
+  const size = TYPE_SIZE[$.size] * Math.min(theme.manualTextScale, $.largest);
   return `
     flex-shrink: 1;
     color: ${theme.ink[$.ink]};
@@ -34,7 +36,12 @@ export function Words({
   figures = false,
   ...rest
 }: WordsProps) {
-  return <Styled $={{ size, weight, ink, align, figures }} {...rest} />;
+  return (
+    <Styled
+      $={{ size, weight, ink, align, figures, largest: rest.maxFontSizeMultiplier ?? Infinity }}
+      {...rest}
+    />
+  );
 }
 
 export const Caption = (props: WordsProps) => <Words size="caption" ink="soft" {...props} />;

@@ -34,7 +34,7 @@ function Overview() {
   const positions = usePositions();
   if (!positions.data && positions.error) {
     return (
-      <Panel $raised>
+      <Panel raised>
         <Unloaded query={positions} />
       </Panel>
     );
@@ -43,7 +43,7 @@ function Overview() {
   return (
     <>
       {empty ? (
-        <Panel $raised>
+        <Panel raised>
           <BlankSlate glyph="wallet" title={t('home.emptyTitle')} text={t('home.emptyText')}>
             <FirstSteps />
           </BlankSlate>

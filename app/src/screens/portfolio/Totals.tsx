@@ -1,8 +1,10 @@
 import type { Position } from '@consolidation/core';
 import { Change } from '../../components/common/Change';
 import { Panel, Row, Rule, Stack } from '../../components/common/layout';
+import { MainFigure } from '../../components/common/MainFigure';
 import { Stat } from '../../components/common/rows';
 import { Caption, Words } from '../../components/common/Words';
+import { GAP } from '../../constants/look';
 import { useWording } from '../../contexts/WordingProvider';
 import { useSummary } from '../../hooks/usePortfolio';
 import { gainRate, totalsOf } from '../../utils/positionFigures';
@@ -16,16 +18,14 @@ export function Totals({ positions }: { positions: Position[] | undefined }) {
     ? t('home.lastSync', { time: write.moment(summary.lastSyncAt) })
     : t('home.neverSynced');
   return (
-    <Panel $raised $gap="sm">
+    <Panel raised $gap="sm">
       <Stack $gap="none">
         <Words ink="soft">{t('home.total')}</Words>
-        <Words testID="total-value" figures size="figure" weight="bold" maxFontSizeMultiplier={1.3}>
-          {totals ? write.reais(totals.valueCents) : '—'}
-        </Words>
+        <MainFigure testID="total-value" text={totals ? write.reais(totals.valueCents) : '—'} />
         <Caption>{summary ? lastSync : '\u00a0'}</Caption>
       </Stack>
       <Rule />
-      <Row $spread $wrap $top $gap="md">
+      <Row $spread $wrap $top $gap="md" style={{ rowGap: GAP.xs }}>
         <Stat snug label={t('column.cost')}>
           {totals ? write.reais(totals.costCents) : '—'}
         </Stat>

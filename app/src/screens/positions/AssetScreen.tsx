@@ -8,6 +8,7 @@ import { Callout } from '../../components/common/Callout';
 import { Change } from '../../components/common/Change';
 import { GlyphCircle } from '../../components/common/Glyph';
 import { Fill, Panel, Row, Rule, Stack } from '../../components/common/layout';
+import { MainFigure } from '../../components/common/MainFigure';
 import { LongList, Page } from '../../components/common/Page';
 import { FactRow } from '../../components/common/rows';
 import { Caption, Heading, Words } from '../../components/common/Words';
@@ -26,7 +27,7 @@ function Headline({ position }: { position: Position }) {
   const { t, write } = useWording();
   const { glyph, color } = CLASS_STYLE[position.assetClass];
   return (
-    <Panel $raised $gap="sm">
+    <Panel raised $gap="sm">
       <Row>
         <GlyphCircle name={glyph} size={48} color={useTheme().series[color]} />
         <Fill>
@@ -37,9 +38,7 @@ function Headline({ position }: { position: Position }) {
         </Fill>
       </Row>
       <Stack $gap="xs">
-        <Words figures size="figure" weight="bold" maxFontSizeMultiplier={1.3}>
-          {write.reais(position.valueCents)}
-        </Words>
+        <MainFigure text={write.reais(position.valueCents)} />
         <Change cents={position.gainCents} rate={gainRate(position)} />
         <PriceStatus position={position} />
       </Stack>

@@ -72,7 +72,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               />
             </Callout>
           )}
-          <Panel $raised>
+          <Panel raised>
             <Heading align="center">{t(isNew ? 'welcome.signUpTitle' : 'welcome.signInTitle')}</Heading>
             <EmailField control={control} name="email" />
             <PasswordField

@@ -1,6 +1,7 @@
 import { lastDayOf, namedSpan, pricedUntil, type RangeName, type Span } from '@consolidation/core';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useWording } from '../../../contexts/WordingProvider';
 import { useOverlays } from '../../../hooks/useOverlays';
 import { useHistory, usePositions, useRefresh } from '../../../hooks/usePortfolio';
@@ -36,6 +37,7 @@ interface PerformanceChartProps {
 /** "How did I do, and would I have done better in the CDI?" */
 export function PerformanceChart({ comparing = false, range, onRange }: PerformanceChartProps) {
   const { t } = useWording();
+  const { textScale } = useTheme();
   const refresh = useRefresh();
   const [view, setView] = useState<ChartView>('return');
   const [custom, setCustom] = useState<Span | null>(null);
@@ -89,7 +91,7 @@ export function PerformanceChart({ comparing = false, range, onRange }: Performa
       <Panel $gap="sm" testID="performance-chart" style={{ paddingVertical: 8 }}>
         <Row $spread $wrap>
           <ListChip {...picker} />
-          <View style={{ minWidth: 140 }}>
+          <View style={{ flexGrow: 1, maxWidth: 148 * textScale }}>
             <Segments
               label={t('chart.view')}
               value={view}

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { LEADING, TYPE_SIZE } from '../../../constants/look';
 import { useWording, type Wording } from '../../../contexts/WordingProvider';
+import { labelWidth } from '../../../utils/labelWidth';
 import { useSignal } from '../../../utils/signal';
 import { Change } from '../../common/Change';
 import { Cell, Row, Stack } from '../../common/layout';
 import { Caption, Words } from '../../common/Words';
 import type { Scrub } from '../plot/scrub';
-import { labelWidth } from '../plot/ticks';
 import { type ChartView, type Performance, standingOn } from './performance';
 import { gapSentence, NO_FIGURE, signsSentence, spanTitle, verdict } from './sentences';
 
-const ARROW_WIDTH = 22;
+const ARROW_WIDTH = 16;
 
 /** Room for the longest return and gain of the span, so that the figures keep their places under the crosshair. */
 function figureWidths(performance: Performance | null, { write }: Wording) {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useWording } from '../../../contexts/WordingProvider';
 import { ActionButton, GlyphButton } from '../../common/ActionButton';
 import { Callout } from '../../common/Callout';
-import { Cell, Row } from '../../common/layout';
 import { RangePicker } from '../../common/Segments';
 import { CustomSpanSheet } from './CustomSpanSheet';
 import type { Performance } from './performance';
@@ -36,17 +35,16 @@ export function SpanControls({
     );
   }
   return (
-    <Row $gap="none" $wrap>
-      <Cell $least={200}>
-        <RangePicker value={range} onChange={onRange} />
-      </Cell>
-      <GlyphButton
-        glyph="calendar-outline"
-        filled={range === null}
-        label={t('range.custom')}
-        disabled={!performance}
-        onPress={() => setEditing(true)}
-      />
+    <>
+      <RangePicker value={range} onChange={onRange}>
+        <GlyphButton
+          glyph="calendar-outline"
+          filled={range === null}
+          label={t('range.custom')}
+          disabled={!performance}
+          onPress={() => setEditing(true)}
+        />
+      </RangePicker>
       {editing && performance && (
         <CustomSpanSheet
           current={performance.span}
@@ -62,6 +60,6 @@ export function SpanControls({
           }}
         />
       )}
-    </Row>
+    </>
   );
 }

@@ -49,6 +49,8 @@ export function Crosshair({ data, frame, scrub, remarksOn }: CrosshairProps) {
   const x = frame.x(day);
   const height = frame.axis - frame.top;
   const remarks = remarksOn?.(day) ?? [];
+  // The remarks take the half of the plot that the main line is not in.
+  const below = frame.y(data.lines[0].values[day - data.span.from]) < frame.bottom / 2;
   const onLeft = x > frame.width / 2;
   return (
     <>
@@ -85,6 +87,8 @@ export function Crosshair({ data, frame, scrub, remarksOn }: CrosshairProps) {
             {
               width: onLeft ? x - DOT / 2 : frame.width - x - DOT / 2,
               alignItems: onLeft ? 'flex-end' : 'flex-start',
+              height: frame.bottom,
+              justifyContent: below ? 'flex-end' : 'flex-start',
             },
             at(onLeft ? 0 : x + DOT / 2, 0),
           ]}

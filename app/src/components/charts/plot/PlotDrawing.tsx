@@ -48,7 +48,7 @@ function Axes({ frame }: { frame: Frame }) {
       ))}
       <Path d={frame.dates.map(({ at }) => `M${frame.x(at)} ${axis}v4`).join('')} stroke={inputBorder} />
       {frame.dates.map(({ at, label, centre }) => (
-        <Text key={at} {...lettering} x={centre} y={axis + fontSize * 1.6} textAnchor="middle">
+        <Text key={at} {...lettering} x={centre} y={axis + fontSize * 1.85} textAnchor="middle">
           {label}
         </Text>
       ))}

@@ -104,7 +104,7 @@ function DaySlider({
         moveScrub(scrub, span, swipeStep(span) * (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onBlur={rest}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { outlineOffset: 3 }]}
       {...platformProps}
     />
   );

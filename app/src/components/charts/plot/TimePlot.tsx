@@ -2,16 +2,13 @@ import type { Day } from '@consolidation/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { CONTENT_WIDTH, GAP } from '../../../constants/look';
+import { panelWidth } from '../../../constants/look';
 import { useWording } from '../../../contexts/WordingProvider';
 import { Crosshair } from './Crosshair';
 import { frameOf, plotHeight } from './frame';
 import type { PlotData } from './plotData';
 import { PlotDrawing } from './PlotDrawing';
 import { ScrubSurface, type ScrubSurfaceProps } from './ScrubSurface';
-
-/** The page's gutter, and a panel's padding and border, on both sides. */
-const USUAL_MARGINS = 4 * GAP.md + 2;
 
 const usePlotHeight = () => plotHeight(useWindowDimensions().width, useTheme().textScale);
 
@@ -31,7 +28,7 @@ export function TimePlot({ data, remarksOn, ...surface }: TimePlotProps) {
   const { textScale } = useTheme();
   const height = usePlotHeight();
   // Starting from the usual width lets the first frame have its lines.
-  const usualWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - USUAL_MARGINS;
+  const usualWidth = panelWidth(useWindowDimensions().width);
   const [width, setWidth] = useState(usualWidth);
   const frame = useMemo(
     () => frameOf(data, width, height, textScale, write),

@@ -1,7 +1,8 @@
 import type { Day } from '@consolidation/core';
+import { labelWidth } from '../../../utils/labelWidth';
 import type { Notation } from '../../../utils/notation';
 import type { PlotData } from './plotData';
-import { dateTicks, labelWidth, type Tick, valueTicks } from './ticks';
+import { dateTicks, type Tick, valueTicks } from './ticks';
 
 const AXIS_FONT = 11;
 const EDGE = 7;
@@ -40,7 +41,7 @@ export function frameOf(data: PlotData, width: number, height: number, textScale
   const { from, to } = data.span;
   const fontSize = AXIS_FONT * textScale;
   const top = Math.max(EDGE, fontSize * 0.75);
-  const axis = height - fontSize * 2;
+  const axis = height - fontSize * 2.25;
   const bottom = axis - (data.flows ? FLOW_STRIP : 0);
   const levels = valueTicks(
     ...extentOf(data),

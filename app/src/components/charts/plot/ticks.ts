@@ -1,4 +1,5 @@
 import { type Day, dayOf, partsOf, type Span } from '@consolidation/core';
+import { labelWidth } from '../../../utils/labelWidth';
 import type { Notation } from '../../../utils/notation';
 import type { PlotData } from './plotData';
 
@@ -8,13 +9,6 @@ export interface Tick {
 }
 
 const ROUND_FACTORS = [1, 2, 2.5, 5, 10];
-const WIDEST_DIGIT_EM = 0.62;
-
-/** SVG text cannot be measured before it is drawn, so this errs on the wide side. */
-export const labelWidth = (label: string, fontSize: number) =>
-  (label.length + (label.includes('%') ? 0.6 : 0) - (label.match(/[.,\u00a0 ]/g)?.length ?? 0) / 2) *
-  fontSize *
-  WIDEST_DIGIT_EM;
 
 function decimalsOf(step: number): number {
   let decimals = 0;

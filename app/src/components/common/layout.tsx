@@ -1,3 +1,4 @@
+import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { CONTENT_WIDTH, CORNER, GAP } from '../../constants/look';
 
@@ -50,12 +51,18 @@ export const Rule = styled.View`
   background-color: ${({ theme }) => theme.border};
 `;
 
-export const Panel = styled.View.attrs<Spaced & { $raised?: boolean }>(({ $raised }) => ({
-  style: { boxShadow: $raised ? '0 4px 12px rgba(15, 23, 42, 0.12)' : '0 1px 2px rgba(15, 23, 42, 0.06)' },
-}))`
+const Surface = styled.View<Spaced>`
   padding: ${GAP.md}px;
   gap: ${({ $gap = 'md' }) => gapOf({ $gap })}px;
   border: 1px solid ${({ theme }) => theme.border};
   border-radius: ${CORNER.control}px;
   background-color: ${({ theme }) => theme.card};
 `;
+
+// Plain styles, since styled-components would turn these into the older shadow that only iOS draws.
+const SOFT = { boxShadow: '0 1px 2px rgba(15, 23, 42, 0.06)' };
+const RAISED = { boxShadow: '0 4px 12px rgba(15, 23, 42, 0.12)' };
+
+export function Panel({ raised, style, ...rest }: ViewProps & Spaced & { raised?: boolean }) {
+  return <Surface style={[raised ? RAISED : SOFT, style]} {...rest} />;
+}
