@@ -12,6 +12,7 @@ import { holdingRoutes } from './holdings/routes';
 import { errorReplier } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { healthRoutes } from './http/health';
+import { readJsonBodies } from './http/jsonBodies';
 import { limitRates } from './http/rateLimits';
 import { Refusal } from './http/Refusal';
 import { addSecurityHeaders } from './http/securityHeaders';
@@ -71,6 +72,7 @@ export async function buildServer(context: Context, webDir?: string): Promise<Fa
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found');
   });
+  readJsonBodies(app);
   await addSecurityHeaders(app);
   if (settings.rateLimits) await limitRates(app);
   await app.register(cookie);

@@ -102,7 +102,10 @@ describe.each(DATABASES)('manual holdings, on %s', (kind) => {
     expect(await read(`/transactions?holdingId=${other.id}`)).toMatchObject([
       { date: '2026-04-20', quantity: '100', priceCents: 2000, amountCents: 200_000, source: 'manual' },
     ]);
-    expect((await server.user.delete(`/holdings/${other.id}`)).status).toBe(204);
+    const asJson = { 'content-type': 'application/json' };
+    expect((await server.user.request('DELETE', `/holdings/${other.id}`, undefined, asJson)).status).toBe(
+      204,
+    );
     expect(await types('month=2026-04')).toEqual(['buy']);
   });
 });
