@@ -54,11 +54,11 @@ test('the chart draws, follows a finger and a screen reader, and rests again', a
   await openApp();
   expect(screen.getByTestId('readout-verdict')).toHaveTextContent(/points (above|below) the CDI/);
 
-  const { onStart, onEnd } = getByGestureTestId('scrub-drag').handlers;
+  const { onStart, onFinalize } = getByGestureTestId('scrub-drag').handlers;
   act(() => onStart({ x: 0, state: State.ACTIVE }));
   expect(screen.getByTestId('legend-portfolio')).toHaveTextContent('0.00%');
   expect(screen.getAllByTestId('crosshair-dot', HIDDEN)).toHaveLength(2);
-  act(() => onEnd({ state: State.END }, true));
+  act(() => onFinalize({ state: State.END }, true));
   expect(screen.queryByTestId('crosshair', HIDDEN)).toBeNull();
 
   const spoken = () => screen.getByTestId('plot-slider').props['aria-valuetext'];

@@ -31,6 +31,14 @@ test.each([
   expect(levels(plot(values))).toEqual(expected);
 });
 
+test('a line that barely dips below a tick does not cost a whole step, and stays inside the plot', () => {
+  const data = plot([0, -0.26, 0.81]);
+  const frame = frameOf(data, 324, 212, 1, english);
+  expect(levels(data)).toEqual(['−25%', '0%', '25%', '50%', '75%']);
+  expect(frame.y(-0.26)).toBeLessThan(frame.bottom);
+  expect(frame.y(0.81)).toBeGreaterThan(frame.top);
+});
+
 test('money ticks are short, distinct and in the language', () => {
   expect(levels(plot(ramp(9, 0, 1.9e8), 'cents'), portuguese)).toEqual([
     '0',
@@ -45,7 +53,6 @@ test('money ticks are short, distinct and in the language', () => {
     '10.4k',
     '10.6k',
     '10.8k',
-    '11.0k',
   ]);
   expect(levels(plot(ramp(9, 0.005, 0.007), 'cents'))).toEqual([
     '0.000050',

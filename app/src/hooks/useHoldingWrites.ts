@@ -24,10 +24,12 @@ export function useHoldingSave(existing?: Pick<Position, 'id' | 'version'>) {
   });
 }
 
-export function useHoldingAmendment(id: string) {
+/** `onSaved` runs even if the change removes the prompt that asked for it. */
+export function useHoldingAmendment(id: string, onSaved: (saved: PositionDetail) => void) {
+  const afterWrite = useAfterWrite();
   return useMutation({
     mutationFn: (amend: (entry: HoldingEntry) => HoldingEntry) => amendHolding(id, amend),
-    onSuccess: useAfterWrite(),
+    onSuccess: (saved) => afterWrite(saved).then(() => onSaved(saved)),
   });
 }
 

@@ -203,7 +203,7 @@ export const english = {
   differences: {
     title: 'Return differences',
     points: 'Your difference',
-    ratio: '% of the rate',
+    ratio: '% of rate',
     inPoints: '{{points}} pts',
   },
   method: {

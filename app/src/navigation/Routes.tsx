@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useIsRestoring } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -47,7 +48,10 @@ function useNavigationTheme() {
 export function Routes({ signedIn }: { signedIn: boolean }) {
   const { t } = useWording();
   const theme = useNavigationTheme();
+  const restoring = useIsRestoring();
   const linking = useMemo(() => addresses(signedIn), [signedIn]);
+  // The cache is read in a moment, and drawing empty screens meanwhile would only delay the filled ones.
+  if (restoring) return null;
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('appName') }}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />

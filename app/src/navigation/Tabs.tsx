@@ -44,6 +44,7 @@ export function Tabs() {
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarHideOnKeyboard: true,
+          tabBarLabelPosition: 'below-icon',
           tabBarInactiveTintColor: ink.soft,
           tabBarAllowFontScaling: false,
           tabBarStyle: { height: 60 + bottom },

@@ -24,6 +24,9 @@ const asDay = (date: Day | string) => (typeof date === 'string' ? toDay(date) : 
 export const shownSign = (fraction: number) =>
   Math.sign(Math.round(Math.abs(fraction) * 10_000) * fraction) || 0;
 
+/** Marks a figure that rests on an estimate. */
+export const marked = (figure: string, estimated: unknown) => (estimated ? `≈${NO_BREAK}${figure}` : figure);
+
 /**
  * How numbers and dates are written in a language. It is done on strings because Hermes lacks
  * parts of Intl, and because quantities have more digits than a float.

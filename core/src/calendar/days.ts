@@ -3,13 +3,6 @@ export type Day = number;
 
 const MS_PER_DAY = 86_400_000;
 
-const brazilianDate = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'America/Sao_Paulo',
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-});
-
 /** Months count from 1, and overflow rolls over: month 13 is next January, date 0 the last of the month before. */
 export const dayOf = (year: number, month: number, date: number): Day =>
   Date.UTC(year, month - 1, date) / MS_PER_DAY;
@@ -38,7 +31,16 @@ export function isIsoDate(text: string): boolean {
   return match !== null && existingDay(Number(match[1]), Number(match[2]), Number(match[3])) !== null;
 }
 
+// Made on first use, since loading the time zones is slow enough to delay the app's start.
+let brazilianDate: Intl.DateTimeFormat | undefined;
+
 export function dayInBrazil(instantMs: number): Day {
+  brazilianDate ??= new Intl.DateTimeFormat('en-US', {
+    timeZone: 'America/Sao_Paulo',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
   const [month, date, year] = brazilianDate.format(instantMs).split('/').map(Number);
   return dayOf(year, month, date);
 }

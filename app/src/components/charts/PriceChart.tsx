@@ -9,6 +9,7 @@ import {
 } from '@consolidation/core';
 import { useMemo, useState } from 'react';
 import { useWording } from '../../contexts/WordingProvider';
+import { marked } from '../../utils/notation';
 import { useSignal } from '../../utils/signal';
 import { BlankSlate } from '../common/BlankSlate';
 import { FactRow } from '../common/rows';
@@ -57,7 +58,7 @@ export function PriceChart({ history, title }: { history: PriceHistory; title: s
   } = data;
   const scrub = useScrub(span);
   const priceOn = (day: Day) =>
-    (estimated?.[day - span.from] ? '≈\u00a0' : '') + write.roundedPrice(values[day - span.from]);
+    marked(write.roundedPrice(values[day - span.from]), estimated?.[day - span.from]);
   const describe = (day: Day) => `${write.longDate(day)}, ${priceOn(day)}`;
 
   if (span.to === span.from) {

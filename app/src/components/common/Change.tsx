@@ -1,44 +1,33 @@
+import type { ReactNode } from 'react';
 import { type Ink, TYPE_SIZE } from '../../constants/look';
 import { useWording } from '../../contexts/WordingProvider';
-import { shownSign } from '../../utils/notation';
+import { marked, shownSign } from '../../utils/notation';
 import { Glyph } from './Glyph';
 import { Row } from './layout';
 import { Words, type WordsProps } from './Words';
 
-export const inkOfSign = (sign: number): Ink => (sign > 0 ? 'gain' : sign < 0 ? 'loss' : 'soft');
+const LARGEST_ARROW = 20;
 
-type ChangeProps = Pick<WordsProps, 'size' | 'weight' | 'testID'> & {
-  /** A gain, a return, or a gain with its return after it. */
-  cents?: number;
-  rate?: number;
-  estimated?: boolean;
-  /** Drops the arrow, for a dense table. The sign still says what the colour does. */
+const inkOfSign = (sign: number): Ink => (sign > 0 ? 'gain' : sign < 0 ? 'loss' : 'soft');
+
+export type SignedStyle = Pick<WordsProps, 'size' | 'weight' | 'testID'> & {
+  /** Drops the arrow, for a dense table. The text's own sign still says what the colour does. */
   bare?: boolean;
 };
 
-export function Change({
-  cents,
-  rate,
-  estimated,
+/** Text in the colour of its sign, after an arrow. */
+export function Signed({
+  sign,
+  children,
   bare,
   size = 'small',
   weight = 'medium',
   testID,
-}: ChangeProps) {
-  const { write } = useWording();
-  const sign = cents === undefined ? shownSign(rate ?? 0) : Math.sign(Math.round(cents));
-  const percent = rate === undefined ? '' : write.signedPercent(rate);
-  const text = cents === undefined ? percent : write.signedReais(cents) + (percent && ` (${percent})`);
+}: SignedStyle & { sign: number; children: ReactNode }) {
+  const ink = inkOfSign(sign);
   const words = (
-    <Words
-      figures
-      size={size}
-      weight={weight}
-      ink={inkOfSign(sign)}
-      align={bare ? 'right' : 'left'}
-      testID={testID}
-    >
-      {estimated ? `≈\u00a0${text}` : text}
+    <Words figures size={size} weight={weight} ink={ink} align={bare ? 'right' : 'left'} testID={testID}>
+      {children}
     </Words>
   );
   if (bare) return words;
@@ -47,11 +36,28 @@ export function Change({
       {sign !== 0 && (
         <Glyph
           name={sign > 0 ? 'arrow-up' : 'arrow-down'}
-          size={Math.min(20, TYPE_SIZE[size] - 1)}
-          ink={inkOfSign(sign)}
+          size={Math.min(LARGEST_ARROW, TYPE_SIZE[size] - 1)}
+          ink={ink}
         />
       )}
       {words}
     </Row>
+  );
+}
+
+/** A gain, a return, or a gain with its return after it. */
+export function Change({
+  cents,
+  rate,
+  estimated,
+  ...style
+}: SignedStyle & { cents?: number; rate?: number; estimated?: boolean }) {
+  const { write } = useWording();
+  const percent = rate === undefined ? '' : write.signedPercent(rate);
+  const text = cents === undefined ? percent : write.signedReais(cents) + (percent && ` (${percent})`);
+  return (
+    <Signed sign={cents === undefined ? shownSign(rate ?? 0) : Math.sign(cents)} {...style}>
+      {marked(text, estimated)}
+    </Signed>
   );
 }

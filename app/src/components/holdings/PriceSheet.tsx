@@ -23,7 +23,10 @@ export const shortName = ({ ticker, name }: Pick<Position, 'ticker' | 'name'>) =
 export function PriceSheet({ position, onClose }: { position: Position; onClose(): void }) {
   const { t, write } = useWording();
   const inUnits = position.keptIn === 'units';
-  const amendment = useHoldingAmendment(position.id);
+  const amendment = useHoldingAmendment(position.id, () => {
+    flash(t('holding.saved'));
+    onClose();
+  });
   const { control, handleSubmit } = useCheckedForm(
     (typed: { cents: string }) => {
       const { value, problem } = readTypedCents(typed.cents, write.decimalMark);
@@ -32,14 +35,7 @@ export function PriceSheet({ position, onClose }: { position: Position; onClose(
     },
     { cents: '' },
   );
-  const save = handleSubmit(({ cents }) =>
-    amendment.mutate((entry) => withTodaysMark(entry, cents), {
-      onSuccess() {
-        flash(t('holding.saved'));
-        onClose();
-      },
-    }),
-  );
+  const save = handleSubmit(({ cents }) => amendment.mutate((entry) => withTodaysMark(entry, cents)));
   return (
     <Sheet title={t('holding.update', { name: shortName(position) })} onClose={onClose}>
       <MoneyField

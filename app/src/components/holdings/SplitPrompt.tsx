@@ -50,7 +50,10 @@ export function SplitSheet({
 }) {
   const { t, write } = useWording();
   const entry = usePositionDetail(position.id).data?.entry;
-  const amendment = useHoldingAmendment(position.id);
+  const amendment = useHoldingAmendment(position.id, (saved) => {
+    flash(t('holding.saved'));
+    if (!saved.suspectedSplit) onClose();
+  });
   const { control, handleSubmit } = useCheckedForm(readRatio, {
     from: String(split.from),
     to: String(split.to),
@@ -58,12 +61,7 @@ export function SplitSheet({
   const [from, to] = useWatch({ control, name: ['from', 'to'] }).map(wholeNumber);
 
   const record = (answered: SuspectedSplit, answer: SplitAnswer) =>
-    amendment.mutate((current) => withSplitAnswer(current, answered, answer), {
-      onSuccess(saved) {
-        flash(t('holding.saved'));
-        if (!saved.suspectedSplit) onClose();
-      },
-    });
+    amendment.mutate((current) => withSplitAnswer(current, answered, answer));
   const opening = entry && !isAmountEntry(entry) && from > 0 && to > 0 ? toQuantity(entry.quantity) : null;
   const text = (quantity: bigint) => write.quantity(quantityText(quantity));
   const outcomes = opening && {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import { PerformanceChart } from '../../components/charts/performance/PerformanceChart';
 import { GlyphButton } from '../../components/common/ActionButton';
+import { AfterFirstPaint } from '../../components/common/AfterFirstPaint';
 import { BlankSlate, Unloaded } from '../../components/common/BlankSlate';
 import { Column, Panel, Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
@@ -54,7 +55,11 @@ function Overview() {
           <HomeChart />
         </>
       )}
-      <Tiles empty={empty} />
+      {positions.data && (
+        <AfterFirstPaint>
+          <Tiles empty={empty} />
+        </AfterFirstPaint>
+      )}
     </>
   );
 }

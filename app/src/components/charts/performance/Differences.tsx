@@ -1,9 +1,9 @@
 import { useWording } from '../../../contexts/WordingProvider';
-import { shownSign } from '../../../utils/notation';
-import { Change, inkOfSign } from '../../common/Change';
+import { marked, shownSign } from '../../../utils/notation';
+import { Change, Signed } from '../../common/Change';
 import { FigureTable, TableHead, TableRow } from '../../common/FigureTable';
 import { Panel } from '../../common/layout';
-import { Caption, Heading, Words } from '../../common/Words';
+import { Caption, Heading } from '../../common/Words';
 import { LineSample } from '../plot/markers';
 import { type Comparison, gapOn, type Performance } from './performance';
 import { NO_FIGURE, verdict } from './sentences';
@@ -21,13 +21,14 @@ export function Differences({ performance }: { performance: Performance }) {
   function cellsOf(comparison: Comparison) {
     const gap = gapOn(performance, comparison, span.to);
     if (!gap) return columns.map(() => NO_FIGURE);
-    const text =
-      (outcome.estimated ? '≈\u00a0' : '') +
-      t('differences.inPoints', { points: write.signedPoints(gap.points) });
+    const text = marked(
+      t('differences.inPoints', { points: write.signedPoints(gap.points) }),
+      outcome.estimated,
+    );
     const shown = (
-      <Words figures size="caption" weight="bold" align="right" ink={inkOfSign(shownSign(gap.points))}>
+      <Signed bare size="caption" weight="bold" sign={shownSign(gap.points)}>
         {text}
-      </Words>
+      </Signed>
     );
     return [
       rateCell(comparison.curve.cumulative[span.to - span.from]),

@@ -1,10 +1,15 @@
 import type { Day } from '@consolidation/core';
+import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { GAP, LEADING, TYPE_SIZE } from '../../../constants/look';
 import { useWording } from '../../../contexts/WordingProvider';
-import { useSignal } from '../../../utils/signal';
+import { labelWidth } from '../../../utils/labelWidth';
+import { marked } from '../../../utils/notation';
 import { Glyph } from '../../common/Glyph';
-import { Fill, Row, Stack } from '../../common/layout';
+import { Cell, Row, Stack } from '../../common/layout';
 import { Caption, Words } from '../../common/Words';
+import { FollowingText } from '../plot/followers';
+import { Isolated } from '../plot/following';
 import { LineSample } from '../plot/markers';
 import type { PlotData, PlotLine } from '../plot/plotData';
 import type { Scrub } from '../plot/scrub';
@@ -16,41 +21,60 @@ interface LegendProps {
   textOf(line: PlotLine, day: Day): string;
 }
 
-function FollowingFigure({ line, data, scrub, textOf }: Omit<LegendProps, 'nameOf'> & { line: PlotLine }) {
-  const day = useSignal(scrub.day) ?? data.span.to;
+function LineFigure({
+  line,
+  data: { span },
+  scrub,
+  textOf,
+}: Omit<LegendProps, 'nameOf'> & { line: PlotLine }) {
+  const fontSize = TYPE_SIZE.small * useTheme().textScale;
+  const { values } = line;
+  let largest = values.length - 1;
+  for (let index = 0; index < values.length; index++) {
+    if (Math.abs(values[index]) > Math.abs(values[largest])) largest = index;
+  }
+  const longest = marked(`−${textOf(line, span.from + largest)}`, line.estimated?.includes(1));
   return (
-    <Words figures weight="medium" align="right" testID={`legend-${line.key}`}>
-      {textOf(line, day)}
-    </Words>
+    <View
+      style={{
+        marginLeft: 'auto',
+        maxWidth: '100%',
+        width: labelWidth(longest, fontSize),
+        height: Math.round(fontSize * LEADING),
+      }}
+    >
+      <Isolated>
+        <Words figures weight="medium" align="right" testID={`legend-${line.key}`}>
+          <FollowingText scrub={scrub} restingDay={span.to} textOn={(day) => textOf(line, day)} />
+        </Words>
+      </Isolated>
+    </View>
   );
 }
 
 /** Names each line, with its figure at the end of the range or under the crosshair. */
 export function Legend({ nameOf, ...shown }: LegendProps) {
   const { t } = useWording();
-  const Entry = useTheme().textScale > 1.4 ? Stack : Row;
   const { lines, flows } = shown.data;
   return (
     <Stack $gap="xs">
       {lines.map((line) => (
-        <Entry key={line.key} $gap="xs">
-          <Row style={{ flexGrow: 1, flexShrink: 1 }}>
-            <LineSample slot={line.slot} />
-            <Fill>
+        <Row key={line.key} $wrap $gap="none">
+          <Cell $least={110}>
+            <Row>
+              <LineSample slot={line.slot} />
               <Words ink="soft" numberOfLines={2}>
                 {nameOf(line)}
               </Words>
-            </Fill>
-          </Row>
-          <Row style={{ flexShrink: 0, justifyContent: 'flex-end' }}>
-            <FollowingFigure line={line} {...shown} />
-          </Row>
-        </Entry>
+            </Row>
+          </Cell>
+          <LineFigure line={line} {...shown} />
+        </Row>
       ))}
       {flows && (
         <Row $wrap $gap="xs">
           <Glyph name="caret-up" size={14} ink="gain" />
-          <Caption style={{ marginRight: 8 }}>{t('chart.moneyIn')}</Caption>
+          <Caption style={{ marginRight: GAP.sm }}>{t('chart.moneyIn')}</Caption>
           <Glyph name="caret-down" size={14} ink="loss" />
           <Caption>{t('chart.moneyOut')}</Caption>
         </Row>

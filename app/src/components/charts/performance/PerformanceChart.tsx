@@ -7,6 +7,7 @@ import { useOverlays } from '../../../hooks/useOverlays';
 import { useHistory, usePositions, useRefresh } from '../../../hooks/usePortfolio';
 import { usePreference } from '../../../hooks/usePreference';
 import { ActionButton } from '../../common/ActionButton';
+import { AfterFirstPaint } from '../../common/AfterFirstPaint';
 import { Unloaded } from '../../common/BlankSlate';
 import { Callout } from '../../common/Callout';
 import { ListChip } from '../../common/ChoiceSheet';
@@ -131,10 +132,10 @@ export function PerformanceChart({ comparing = false, range, onRange }: Performa
         )}
       </Panel>
       {performance && hasEnoughHistory(performance) && (
-        <>
+        <AfterFirstPaint>
           {comparing && overlays.length > 0 && <Differences performance={performance} />}
           <RangeFigures performance={performance} />
-        </>
+        </AfterFirstPaint>
       )}
     </>
   );

@@ -62,7 +62,11 @@ export function PerformancePlot({
   const names = new Map(data.lines.map((line) => [line, lineName(line, performance, view, wording)]));
   const nameOf = (line: PlotLine) => names.get(line) ?? line.key;
   const textOf = (line: PlotLine, day: Day) => lineFigure(line, data, day, wording);
-  const remarksOn = (day: Day) => dayRemarks(performance, trades, day, wording);
+  const remarks = new Map<Day, string>();
+  const remarksOn = (day: Day) => {
+    if (!remarks.has(day)) remarks.set(day, dayRemarks(performance, trades, day, wording).join('\n'));
+    return remarks.get(day) ?? '';
+  };
   const figuresOn = (day: Day) => data.lines.map((line) => `${nameOf(line)} ${textOf(line, day)}`);
   const summary = [
     t(`chart.summary.${view}`, { span: spanTitle(performance, isCustom, wording) }),
@@ -78,7 +82,9 @@ export function PerformancePlot({
           data={data}
           scrub={scrub}
           summary={summary}
-          describe={(day) => [write.longDate(day), ...figuresOn(day), ...remarksOn(day)].join(', ')}
+          describe={(day) =>
+            [write.longDate(day), ...figuresOn(day), remarksOn(day)].filter(Boolean).join(', ')
+          }
           remarksOn={remarksOn}
           onSelect={onSelect}
         />

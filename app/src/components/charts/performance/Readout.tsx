@@ -1,56 +1,49 @@
 import type { Day } from '@consolidation/core';
-import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { LEADING, TYPE_SIZE } from '../../../constants/look';
-import { useWording, type Wording } from '../../../contexts/WordingProvider';
+import { useWording } from '../../../contexts/WordingProvider';
 import { labelWidth } from '../../../utils/labelWidth';
-import { useSignal } from '../../../utils/signal';
-import { Change } from '../../common/Change';
+import { marked, type Notation, shownSign } from '../../../utils/notation';
+import { Change, Signed, type SignedStyle } from '../../common/Change';
 import { Cell, Row, Stack } from '../../common/layout';
 import { Caption, Words } from '../../common/Words';
+import { FollowingText } from '../plot/followers';
+import { type Following, Isolated, useIsScrubbing, useOnDay } from '../plot/following';
 import type { Scrub } from '../plot/scrub';
 import { type ChartView, type Performance, standingOn } from './performance';
 import { gapSentence, NO_FIGURE, signsSentence, spanTitle, verdict } from './sentences';
 
 const ARROW_WIDTH = 16;
+const RATE = { size: 'title', weight: 'bold' } as const;
+const GAIN = { size: 'body', weight: 'bold' } as const;
 
 /** Room for the longest return and gain of the span, so that the figures keep their places under the crosshair. */
-function figureWidths(performance: Performance | null, { write }: Wording) {
+function figureWidths(performance: Performance | null, write: Notation) {
   let rate = 0.1;
   let cents = 100_000;
   performance?.values.forEach((value, index) => {
     rate = Math.max(rate, Math.abs(performance.curve.cumulative[index]));
     cents = Math.max(cents, Math.abs(value - performance.invested[index]));
   });
-  const mark = performance?.estimated.includes(1) ? '≈ ' : '';
+  const estimated = performance?.estimated.includes(1);
   return {
-    rate: ARROW_WIDTH + labelWidth(mark + write.signedPercent(rate), TYPE_SIZE.title),
-    gain: ARROW_WIDTH + labelWidth(mark + write.signedReais(cents), TYPE_SIZE.body),
+    rate: ARROW_WIDTH + labelWidth(marked(write.signedPercent(rate), estimated), TYPE_SIZE[RATE.size]),
+    gain: ARROW_WIDTH + labelWidth(marked(write.signedReais(cents), estimated), TYPE_SIZE[GAIN.size]),
   };
 }
 
-interface FiguresProps {
-  title: string;
-  standing?: ReturnType<typeof standingOn>;
-  sentence: string;
-  widths: ReturnType<typeof figureWidths>;
-  /** Tells the figures under the crosshair from those at rest. */
-  testID: string;
+interface FiguresProps extends Record<'title' | 'rate' | 'gain' | 'sentence', ReactNode> {
+  performance: Performance | null;
+  testID?: string;
 }
 
-const Label = memo(function Label({ text }: { text: string }) {
-  return <Caption>{text}</Caption>;
-});
-
-function Figures({ title, standing, sentence, widths, testID }: FiguresProps) {
-  const { t } = useWording();
-  const twoLines = 2 * Math.round(TYPE_SIZE.small * LEADING * useTheme().textScale);
-  const blank = (
-    <Words size="title" weight="bold" ink="soft">
-      {NO_FIGURE}
-    </Words>
-  );
+function Figures({ performance, title, rate, gain, sentence, testID }: FiguresProps) {
+  const { t, write } = useWording();
+  const { textScale } = useTheme();
+  const widths = useMemo(() => figureWidths(performance, write), [performance, write]);
+  const lineHeight = (size: keyof typeof TYPE_SIZE) => Math.round(TYPE_SIZE[size] * LEADING * textScale);
   return (
     <Stack $gap="xs" testID={testID}>
       <Caption figures weight="medium">
@@ -58,37 +51,15 @@ function Figures({ title, standing, sentence, widths, testID }: FiguresProps) {
       </Caption>
       <Row $wrap>
         <Cell $least={widths.rate}>
-          <Label text={t('column.return')} />
-          {standing ? (
-            <Change
-              testID={`${testID}-return`}
-              size="title"
-              weight="bold"
-              rate={standing.rate}
-              estimated={standing.estimated}
-            />
-          ) : (
-            blank
-          )}
+          <Caption>{t('column.return')}</Caption>
+          {rate}
         </Cell>
         <Cell $least={widths.gain}>
-          <Label text={t('column.gain')} />
-          {standing ? (
-            <View style={{ minHeight: Math.round(TYPE_SIZE.title * LEADING), justifyContent: 'center' }}>
-              <Change
-                testID={`${testID}-gain`}
-                size="body"
-                weight="bold"
-                cents={standing.gainCents}
-                estimated={standing.estimated}
-              />
-            </View>
-          ) : (
-            blank
-          )}
+          <Caption>{t('column.gain')}</Caption>
+          <View style={{ minHeight: lineHeight(RATE.size), justifyContent: 'center' }}>{gain}</View>
         </Cell>
       </Row>
-      <Words testID={`${testID}-verdict`} weight="medium" style={{ minHeight: twoLines }}>
+      <Words testID={`${testID}-verdict`} weight="medium" style={{ minHeight: 2 * lineHeight('small') }}>
         {sentence}
       </Words>
     </Stack>
@@ -96,9 +67,12 @@ function Figures({ title, standing, sentence, widths, testID }: FiguresProps) {
 }
 
 export function BlankReadout() {
-  return (
-    <Figures testID="readout-blank" title={'\u00a0'} sentence="" widths={figureWidths(null, useWording())} />
+  const blank = (
+    <Words {...RATE} ink="soft">
+      {NO_FIGURE}
+    </Words>
   );
+  return <Figures performance={null} title={'\u00a0'} rate={blank} gain={blank} sentence="" />;
 }
 
 interface ReadoutProps {
@@ -108,64 +82,90 @@ interface ReadoutProps {
   scrub: Scrub;
 }
 
-type Shown = Omit<ReadoutProps, 'scrub'> & Pick<FiguresProps, 'widths'>;
-
-const AtRest = memo(function AtRest({ performance, view, isCustom, widths }: Shown) {
+const AtRest = memo(function AtRest({ performance, view, isCustom }: ReadoutProps) {
   const wording = useWording();
   const [first] = performance.comparisons;
+  const { rate, gainCents, estimated } = standingOn(performance, performance.span.to);
   const signs = signsSentence(performance, wording);
   return (
     <>
       <Figures
         testID="readout"
-        widths={widths}
+        performance={performance}
         title={spanTitle(performance, isCustom, wording)}
-        standing={standingOn(performance, performance.span.to)}
-        sentence={first ? verdict(performance, first, view, wording) : ''}
+        rate={<Change {...RATE} testID="readout-return" rate={rate} estimated={estimated} />}
+        gain={<Change {...GAIN} testID="readout-gain" cents={gainCents} estimated={estimated} />}
+        sentence={first && verdict(performance, first, view, wording)}
       />
       {signs && <Caption>{signs}</Caption>}
     </>
   );
 });
 
-function OnDay({ performance, view, widths, day }: Shown & { day: Day }) {
+function FollowingChange({
+  following,
+  signOn,
+  textOn,
+  ...style
+}: SignedStyle & { following: Following; signOn(day: Day): number; textOn(day: Day): string }) {
+  return (
+    <Signed sign={useOnDay(following, signOn)} {...style}>
+      <FollowingText {...following} textOn={textOn} />
+    </Signed>
+  );
+}
+
+function UnderCrosshair({ performance, view, scrub }: ReadoutProps) {
   const wording = useWording();
+  const { t, write } = wording;
   const [first] = performance.comparisons;
-  const standing = standingOn(performance, day);
-  const date = wording.write.longDate(day);
-  let sentence = '';
-  if (first)
-    sentence =
-      day > first.comparedUntil
-        ? verdict(performance, first, view, wording)
-        : gapSentence(performance, first, day, view, wording);
+  const following = { scrub, restingDay: performance.span.to };
+  const on = (day: Day) => standingOn(performance, day);
+  const dateOn = (day: Day) =>
+    on(day).estimated ? t('chart.estimatedDay', { date: write.longDate(day) }) : write.longDate(day);
+  const sentenceOn = (day: Day) =>
+    day > first.comparedUntil
+      ? verdict(performance, first, view, wording)
+      : gapSentence(performance, first, day, view, wording);
   return (
     <Figures
       testID="scrubbed"
-      widths={widths}
-      title={standing.estimated ? wording.t('chart.estimatedDay', { date }) : date}
-      standing={standing}
-      sentence={sentence}
+      performance={performance}
+      title={<FollowingText {...following} textOn={dateOn} />}
+      rate={
+        <FollowingChange
+          {...RATE}
+          testID="scrubbed-return"
+          following={following}
+          signOn={(day) => shownSign(on(day).rate)}
+          textOn={(day) => marked(write.signedPercent(on(day).rate), on(day).estimated)}
+        />
+      }
+      gain={
+        <FollowingChange
+          {...GAIN}
+          following={following}
+          signOn={(day) => Math.sign(on(day).gainCents)}
+          textOn={(day) => marked(write.signedReais(on(day).gainCents), on(day).estimated)}
+        />
+      }
+      sentence={first && <FollowingText {...following} textOn={sentenceOn} />}
     />
   );
 }
 
-const OVER = { ...StyleSheet.absoluteFill, overflow: 'hidden' } as const;
-
 /** The figures for the range. A day's figures cover them without taking their room, so the plot never moves under a finger. */
-export function Readout({ scrub, ...shown }: ReadoutProps) {
-  const day = useSignal(scrub.day);
-  const wording = useWording();
-  const widths = useMemo(() => figureWidths(shown.performance, wording), [shown.performance, wording]);
+export function Readout(props: ReadoutProps) {
+  const scrubbing = useIsScrubbing(props.scrub);
   return (
     <View>
-      <View style={day !== null && { opacity: 0 }}>
-        <AtRest {...shown} widths={widths} />
+      <View style={scrubbing && { opacity: 0 }}>
+        <AtRest {...props} />
       </View>
-      {day !== null && (
-        <View aria-hidden style={OVER}>
-          <OnDay {...shown} widths={widths} day={day} />
-        </View>
+      {scrubbing && (
+        <Isolated aria-hidden>
+          <UnderCrosshair {...props} />
+        </Isolated>
       )}
     </View>
   );

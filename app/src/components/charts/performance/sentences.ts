@@ -1,6 +1,6 @@
 import { type Day, toIso, type Transaction } from '@consolidation/core';
 import type { Wording } from '../../../contexts/WordingProvider';
-import { shownSign } from '../../../utils/notation';
+import { marked, shownSign } from '../../../utils/notation';
 import { tradeTitle } from '../../../utils/statementCsv';
 import type { PlotData, PlotLine } from '../plot/plotData';
 import {
@@ -68,7 +68,9 @@ export function verdict(
   const qualified = standingOn(performance, until).estimated
     ? t('verdict.estimated', { sentence })
     : sentence;
-  return until < to ? t('verdict.until', { sentence: qualified, date: write.date(until) }) : qualified;
+  return until < to
+    ? t('verdict.until', { sentence: qualified, date: write.date(until).replace(/ /g, '\u00a0') })
+    : qualified;
 }
 
 export function signsSentence({ outcome }: Performance, { t }: Wording): string | null {
@@ -110,7 +112,7 @@ export function lineFigure(
   const figure = unit === 'return' ? write.signedPercent(values[index]) : write.reais(values[index]);
   const isGuess =
     unit === 'return' ? index > 0 && (estimated?.[index] || estimated?.[0]) : estimated?.[index];
-  return isGuess ? `≈\u00a0${figure}` : figure;
+  return marked(figure, isGuess);
 }
 
 /** The day's trades or, while they are not at hand, its money in and out. */

@@ -1,27 +1,19 @@
 import type { Day } from '@consolidation/core';
 import { memo } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { CORNER, GAP } from '../../../constants/look';
 import { useSignal } from '../../../utils/signal';
 import { Words } from '../../common/Words';
+import { FollowingSpot, FollowingText } from './followers';
+import { type Following, Isolated, useIsScrubbing, useOnDay } from './following';
 import type { Frame } from './frame';
 import { markerPath, slotColor } from './markers';
 import type { PlotData } from './plotData';
 import type { Scrub } from './scrub';
 
 const DOT = 20;
-
-/** On the web, a layer of its own lets a piece move without the lines under it being painted again. */
-export const FLOATING: ViewStyle = {
-  position: 'absolute',
-  top: 0,
-  left: 0,
-  ...(Platform.OS === 'web' && { willChange: 'transform' }),
-};
-
-const at = (x: number, y: number) => ({ transform: [{ translateX: x }, { translateY: y }] });
 
 const Dot = memo(function Dot({ slot }: { slot: number | null }) {
   const theme = useTheme();
@@ -32,82 +24,98 @@ const Dot = memo(function Dot({ slot }: { slot: number | null }) {
   );
 });
 
+function Stretch({ following, frame, anchor }: { following: Following; frame: Frame; anchor: Day }) {
+  const { ink } = useTheme();
+  const [start, end] = [frame.x(anchor), useOnDay(following, frame.x)];
+  const box = {
+    left: Math.min(start, end),
+    width: Math.abs(end - start),
+    top: frame.top,
+    height: frame.axis - frame.top,
+  };
+  return (
+    <View
+      testID="selected-stretch"
+      style={[box, { position: 'absolute', backgroundColor: ink.brand, opacity: 0.16 }]}
+    />
+  );
+}
+
 interface CrosshairProps {
   data: PlotData;
   frame: Frame;
   scrub: Scrub;
   /** Lines about the day, such as its trades, shown beside the crosshair. */
-  remarksOn?(day: Day): string[];
+  remarksOn?(day: Day): string;
+}
+
+const Bubble = styled.View`
+  max-width: 100%;
+  padding: ${GAP.xs}px ${GAP.sm}px;
+  border-radius: ${CORNER.control}px;
+  background-color: ${({ theme }) => theme.muted};
+`;
+
+/** Keeps to the corner that is furthest from the main line's dot. */
+function Remarks({
+  following,
+  data,
+  frame,
+  remarksOn,
+}: Required<Omit<CrosshairProps, 'scrub'>> & { following: Following }) {
+  const onLeft = useOnDay(following, (day) => frame.x(day) > (frame.left + frame.right) / 2);
+  const below = useOnDay(
+    following,
+    (day) => frame.y(data.lines[0].values[day - data.span.from]) < frame.bottom / 2,
+  );
+  const room = { width: frame.right - frame.left, height: frame.bottom - 2 };
+  return (
+    <FollowingSpot
+      testID="remarks-spot"
+      {...following}
+      placeOn={(day) => [frame.left, remarksOn(day) ? 0 : NaN]}
+    >
+      <View style={room}>
+        <Isolated
+          style={{
+            alignItems: onLeft ? 'flex-start' : 'flex-end',
+            justifyContent: below ? 'flex-end' : 'flex-start',
+          }}
+        >
+          <Bubble>
+            <Words testID="day-remarks" size="caption">
+              <FollowingText {...following} textOn={remarksOn} />
+            </Words>
+          </Bubble>
+        </Isolated>
+      </View>
+    </FollowingSpot>
+  );
 }
 
 export function Crosshair({ data, frame, scrub, remarksOn }: CrosshairProps) {
-  const theme = useTheme();
-  const day = useSignal(scrub.day);
+  const { ink } = useTheme();
+  const scrubbing = useIsScrubbing(scrub);
   const anchor = useSignal(scrub.anchor);
-  if (day === null) return null;
-
-  const x = frame.x(day);
-  const height = frame.axis - frame.top;
-  const remarks = remarksOn?.(day) ?? [];
-  // The remarks take the half of the plot that the main line is not in.
-  const below = frame.y(data.lines[0].values[day - data.span.from]) < frame.bottom / 2;
-  const onLeft = x > frame.width / 2;
+  if (!scrubbing) return null;
+  const following = { scrub, restingDay: data.span.to };
   return (
-    <>
-      {anchor !== null && (
-        <View
-          testID="selected-stretch"
-          style={[
-            FLOATING,
-            at(Math.min(x, frame.x(anchor)), frame.top),
-            { height, width: Math.abs(x - frame.x(anchor)), backgroundColor: theme.ink.brand, opacity: 0.16 },
-          ]}
-        />
-      )}
-      <View
-        testID="crosshair"
-        style={[FLOATING, at(x - 0.5, frame.top), { height, width: 1, backgroundColor: theme.ink.soft }]}
-      />
-      {[...data.lines].reverse().map(({ key, slot, values }) => {
-        const value = values[day - data.span.from];
-        return Number.isNaN(value) ? null : (
-          <View
-            key={key}
-            testID="crosshair-dot"
-            style={[FLOATING, at(x - DOT / 2, frame.y(value) - DOT / 2)]}
-          >
-            <Dot slot={slot} />
-          </View>
-        );
-      })}
-      {remarks.length > 0 && (
-        <View
-          style={[
-            FLOATING,
-            {
-              width: onLeft ? x - DOT / 2 : frame.width - x - DOT / 2,
-              alignItems: onLeft ? 'flex-end' : 'flex-start',
-              height: frame.bottom,
-              justifyContent: below ? 'flex-end' : 'flex-start',
-            },
-            at(onLeft ? 0 : x + DOT / 2, 0),
-          ]}
+    <Isolated aria-hidden>
+      {anchor !== null && <Stretch following={following} frame={frame} anchor={anchor} />}
+      <FollowingSpot testID="crosshair" {...following} placeOn={(day) => [frame.x(day) - 0.5, frame.top]}>
+        <View style={{ height: frame.axis - frame.top, width: 1, backgroundColor: ink.soft }} />
+      </FollowingSpot>
+      {[...data.lines].reverse().map(({ key, slot, values }) => (
+        <FollowingSpot
+          key={key}
+          testID="crosshair-dot"
+          {...following}
+          placeOn={(day) => [frame.x(day) - DOT / 2, frame.y(values[day - data.span.from]) - DOT / 2]}
         >
-          <View
-            style={{
-              paddingVertical: GAP.xs,
-              paddingHorizontal: GAP.sm,
-              borderRadius: CORNER.control,
-              backgroundColor: theme.muted,
-              opacity: 0.96,
-            }}
-          >
-            <Words testID="day-remarks" size="caption" numberOfLines={6}>
-              {remarks.join('\n')}
-            </Words>
-          </View>
-        </View>
-      )}
-    </>
+          <Dot slot={slot} />
+        </FollowingSpot>
+      ))}
+      {remarksOn && <Remarks following={following} data={data} frame={frame} remarksOn={remarksOn} />}
+    </Isolated>
   );
 }

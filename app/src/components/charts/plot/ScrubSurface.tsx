@@ -1,8 +1,7 @@
 import type { Day, Span } from '@consolidation/core';
-import { type KeyboardEvent, type ReactNode, useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type KeyboardEvent, type ReactNode, useMemo, useState } from 'react';
+import { Platform, type PointerEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSignal } from '../../../utils/signal';
 import type { Frame } from './frame';
 import { keyStep, moveScrub, type Scrub, swipeStep } from './scrub';
 
@@ -30,36 +29,31 @@ function endSelection({ day, anchor }: Scrub, onSelect: ScrubSurfaceProps['onSel
     onSelect?.({ from: Math.min(first, second), to: Math.max(first, second) });
 }
 
-function gestureFor(frame: Frame, scrub: Scrub, onSelect: ScrubSurfaceProps['onSelect']) {
+/** A finger scrubs once it moves sideways or rests. One that moves up or down is left to the page. */
+function dragFor(frame: Frame, scrub: Scrub, onSelect: ScrubSurfaceProps['onSelect']) {
   let touchedOn: Day = 0;
+  let hold: ReturnType<typeof setTimeout> | undefined;
   const follow = ({ x }: { x: number }) => scrub.day.set(frame.dayAt(x));
-  const drag = () =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .onBegin(({ x }) => (touchedOn = frame.dayAt(x)))
-      .onStart((event) => {
-        if (onSelect) scrub.anchor.set(touchedOn);
-        follow(event);
-      })
-      .onUpdate(follow)
-      .onEnd((_, completed) => {
-        endSelection(scrub, completed ? onSelect : undefined);
-        scrub.day.set(null);
-      });
-  // A finger scrubs once it moves sideways or rests. One that moves up or down is left to the page.
-  const finger = Gesture.Race(
-    drag()
-      .withTestId('scrub-drag')
-      .activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
-      .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP]),
-    drag().activateAfterLongPress(HOLD_MS),
-  );
-  const pointer = Gesture.Hover()
+  return Gesture.Pan()
     .runOnJS(true)
-    .onBegin(follow)
+    .withTestId('scrub-drag')
+    .activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
+    .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
+    .onBegin((event) => {
+      touchedOn = frame.dayAt(event.x);
+      hold = setTimeout(follow, HOLD_MS, event);
+    })
+    .onStart((event) => {
+      clearTimeout(hold);
+      if (onSelect) scrub.anchor.set(touchedOn);
+      follow(event);
+    })
     .onUpdate(follow)
-    .onFinalize(() => scrub.anchor.get() === null && scrub.day.set(null));
-  return Gesture.Simultaneous(finger, pointer);
+    .onFinalize((_, completed) => {
+      clearTimeout(hold);
+      endSelection(scrub, completed ? onSelect : undefined);
+      scrub.day.set(null);
+    });
 }
 
 /** What keys and screen readers drive: a slider over the days. */
@@ -70,15 +64,22 @@ function DaySlider({
   describe,
   onSelect,
 }: Omit<ScrubSurfaceProps, 'frame' | 'children'>) {
-  const day = useSignal(scrub.day) ?? span.to;
-  const rest = () => [scrub.day, scrub.anchor].forEach((each) => each.set(null));
+  // It follows its own steps only: wording every day that a finger passes over would slow the finger.
+  const [steppedTo, setSteppedTo] = useState<Day | null>(null);
+  const day = Math.min(span.to, Math.max(span.from, steppedTo ?? span.to));
+  const stepBy = (step: number) => setSteppedTo(moveScrub(scrub, span, step));
+  function rest() {
+    [scrub.day, scrub.anchor].forEach((each) => each.set(null));
+    setSteppedTo(null);
+  }
 
   function onKeyDown(event: KeyboardEvent) {
     const step = keyStep(event.key, event.shiftKey);
-    if (step) moveScrub(scrub, span, step);
+    if (step) stepBy(step);
     else if (event.key === 'Escape') rest();
     else if (event.key !== 'Enter' || !onSelect) return;
-    else if (scrub.anchor.get() === null) [scrub.day, scrub.anchor].forEach((each) => each.set(day));
+    else if (scrub.anchor.get() === null)
+      [scrub.day, scrub.anchor].forEach((each) => each.set(scrub.day.get() ?? span.to));
     else endSelection(scrub, onSelect);
     event.preventDefault();
   }
@@ -101,7 +102,7 @@ function DaySlider({
       aria-label={summary}
       aria-valuetext={describe(day)}
       onAccessibilityAction={({ nativeEvent }) =>
-        moveScrub(scrub, span, swipeStep(span) * (nativeEvent.actionName === 'increment' ? 1 : -1))
+        stepBy(swipeStep(span) * (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onBlur={rest}
       style={[StyleSheet.absoluteFill, { outlineOffset: 3 }]}
@@ -112,15 +113,23 @@ function DaySlider({
 
 export function ScrubSurface({ frame, children, ...slider }: ScrubSurfaceProps) {
   const { scrub, onSelect } = slider;
-  const gesture = useMemo(() => gestureFor(frame, scrub, onSelect), [frame, scrub, onSelect]);
+  const drag = useMemo(() => dragFor(frame, scrub, onSelect), [frame, scrub, onSelect]);
+  const isHover = ({ nativeEvent }: PointerEvent) =>
+    nativeEvent.pointerType === 'mouse' && nativeEvent.buttons === 0;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+    <>
+      {/* Outside the detector, which would take Enter for a touch. */}
+      <DaySlider {...slider} />
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          onPointerMove={(event) => isHover(event) && scrub.day.set(frame.dayAt(event.nativeEvent.offsetX))}
+          onPointerLeave={(event) => isHover(event) && scrub.day.set(null)}
+        >
           {children}
         </View>
-        <DaySlider {...slider} />
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </>
   );
 }

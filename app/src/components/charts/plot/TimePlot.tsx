@@ -19,7 +19,7 @@ export function PlotStandIn({ children }: { children?: ReactNode }) {
 
 type TimePlotProps = Omit<ScrubSurfaceProps, 'span' | 'frame' | 'children'> & {
   data: PlotData;
-  remarksOn?(day: Day): string[];
+  remarksOn?(day: Day): string;
 };
 
 /** Lines over days, with a crosshair. Every line chart in the app is this one. */

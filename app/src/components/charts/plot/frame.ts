@@ -24,6 +24,24 @@ function extentOf({ lines, unit }: PlotData): [number, number] {
   return [low, high];
 }
 
+/** Leaves out an outer tick that the lines barely head for, rather than waste a whole step on it. */
+function levelsOf(data: PlotData, most: number, write: Notation) {
+  const [lowest, highest] = extentOf(data);
+  const ticks = valueTicks(lowest, highest, most, data.unit, write);
+  const step = ticks[1].at - ticks[0].at;
+  const reach = ticks.length > 4 ? 0.6 * step : Infinity;
+  const levels = ticks.filter(({ at }) => at > lowest - reach && at < highest + reach);
+  const kept = levels.length >= 3 ? levels : ticks;
+  return {
+    levels: kept,
+    low: kept[0] === ticks[0] ? ticks[0].at : Math.min(kept[0].at, lowest - step / 10),
+    high:
+      kept.at(-1) === ticks.at(-1)
+        ? kept[kept.length - 1].at
+        : Math.max(kept[kept.length - 1].at, highest + step / 10),
+  };
+}
+
 /** Moves labels in from the edges, and drops any that would then touch the one before. */
 function placeLabels(ticks: Tick[], x: (day: Day) => number, width: number, fontSize: number) {
   let taken = -Infinity;
@@ -43,16 +61,13 @@ export function frameOf(data: PlotData, width: number, height: number, textScale
   const top = Math.max(EDGE, fontSize * 0.75);
   const axis = height - fontSize * 2.25;
   const bottom = axis - (data.flows ? FLOW_STRIP : 0);
-  const levels = valueTicks(
-    ...extentOf(data),
+  const { levels, low, high } = levelsOf(
+    data,
     Math.min(6, Math.floor((bottom - top) / (fontSize * 2.5))),
-    data.unit,
     write,
   );
   const left = Math.max(...levels.map(({ label }) => labelWidth(label, fontSize))) + EDGE;
   const right = width - EDGE;
-  const low = levels[0].at;
-  const high = levels[levels.length - 1].at;
   const x = (day: Day) => left + ((day - from) / (to - from)) * (right - left);
   return {
     width,

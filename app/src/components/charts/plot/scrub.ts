@@ -36,6 +36,8 @@ export const keyStep = (key: string, shift: boolean): number | undefined =>
 /** A screen reader's swipe crosses any span in about as many steps as a month has days. */
 export const swipeStep = ({ from, to }: Span) => Math.max(1, Math.round((to - from) / MONTH));
 
-export function moveScrub({ day }: Scrub, { from, to }: Span, step: number): void {
-  day.set(Math.min(to, Math.max(from, (day.get() ?? to) + step)));
+export function moveScrub({ day }: Scrub, { from, to }: Span, step: number): Day {
+  const next = Math.min(to, Math.max(from, (day.get() ?? to) + step));
+  day.set(next);
+  return next;
 }
