@@ -77,7 +77,8 @@ test('reopened offline, the portfolio and its chart show read-only, and recover 
   }
   await tab(page, 'Positions').click();
   await expect(button(page, 'Add a holding')).toBeDisabled();
-  await expect(button(page, /^Update My CDB/)).toBeDisabled();
+  await expect(rows(page)).toContainText('My CDB');
+  await expect(button(page, /^Update My CDB/)).toHaveCount(0);
 
   await investor.post('/holdings', deposit({ name: 'Added elsewhere' }));
   stage.setBackend('succeed');

@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { NativeModules, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getGenericPassword } from 'react-native-keychain';
 import { Root } from '../src/Root';
 import { signIn, signOut } from '../src/services/accountService';
 import { localPushChannel } from '../src/services/pushChannel';
+import { tokenVault } from '../src/services/tokenVault';
 import { investor } from './support/liveBackend';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -23,6 +26,7 @@ async function openApp() {
   await screen.findByTestId('line-CDI', HIDDEN);
 }
 
+beforeEach(() => (NativeModules.RNKeychainManager = {}));
 afterEach(() => act(signOut));
 
 test('signing in keeps the refresh token in the keychain alone, and signing out removes it', async () => {
@@ -39,6 +43,13 @@ test('signing in keeps the refresh token in the keychain alone, and signing out 
   await press('Sign out');
   await screen.findByText('Welcome back');
   await waitFor(async () => expect(await getGenericPassword()).toBe(false));
+});
+
+test('without the native keychain, as in Expo Go, the token is kept in memory', async () => {
+  delete NativeModules.RNKeychainManager;
+  await openApp();
+  expect(await getGenericPassword()).toBe(false);
+  expect(await tokenVault.proof()).toEqual({ refreshToken: expect.any(String) });
 });
 
 test('the signed-out screens render', async () => {
@@ -89,7 +100,7 @@ test.each([
   expect((await screen.findAllByText(expected))[0]).toBeOnTheScreen();
 });
 
-test('Asset detail, the form and the list of institutions render', async () => {
+test("Asset detail and the form render, and the platform's picker sets a date", async () => {
   await openApp();
   await press('Positions');
   await screen.findByText(/^Positions: \d+/);
@@ -97,8 +108,17 @@ test('Asset detail, the form and the list of institutions render', async () => {
   expect(await screen.findByTestId('line-price', HIDDEN)).toBeTruthy();
   await press('Edit');
   expect((await screen.findByLabelText('Start date')).props.value).toMatch(/20\d\d$/);
-  await pressLabel('Back');
-  await pressLabel('Back');
+  await pressLabel('Pick a date');
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  await act(async () => picker.onValueChange({}, new Date(2020, 2, 5, 23, 30)));
+  expect(screen.getByLabelText('Start date', HIDDEN).props.value).toBe('Mar 5, 2020');
+});
+
+test('the list of institutions renders', async () => {
+  await openApp();
   await press('Connections');
   await press('Link an institution');
   expect((await screen.findAllByText(/by hand only/))[0]).toBeOnTheScreen();

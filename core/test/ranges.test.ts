@@ -133,10 +133,11 @@ describe("a range's figures", () => {
   });
 
   it('reads a loss of more than was at work as losing everything', () => {
-    // 1,000 more goes in on the day that all is lost, so the guard divides -2,000 by 1,000.
+    // 1,000 more goes in on the day that all is lost, so the guard alone would give -2,000 / 1,000.
     const rows = [[1000, 1000], [0, 1000], ...Array.from({ length: 400 }, () => [0])];
     const span = spanOf('2024-01-01', '2025-01-31');
     const curve = portfolioCurve(historyFrom('2024-01-01', rows), span);
+    expect(curve.daily[1]).toBe(-1);
     expect(figuresOf(curve, span.to, span.to)).toMatchObject({ yearlyRate: -1, worstFall: 1 });
   });
 });

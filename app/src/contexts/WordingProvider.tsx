@@ -15,7 +15,7 @@ export interface Wording {
   explain(error: unknown): string;
 }
 
-export function wordingFor(language: Language, currency: CurrencyLabel, region: string | null): Wording {
+function wordingFor(language: Language, currency: CurrencyLabel, region: string | null): Wording {
   const t = translatorFor(language);
   return {
     t,

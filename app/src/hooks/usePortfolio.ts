@@ -1,7 +1,7 @@
 import { dayInBrazil, expandHistory, RANGE_NAMES, type RangeName, type Scope } from '@consolidation/core';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { LEDGER, marketQueries, portfolioQueries } from '../services/portfolioService';
+import { marketQueries, portfolioQueries } from '../services/portfolioService';
 
 export const WHOLE_PORTFOLIO: Scope = {};
 const WARM_UP_DELAY_MS = 400;
@@ -32,11 +32,6 @@ export const useFetchedAt = () => useQuery({ ...portfolioQueries.positions(), en
 export function useRefresh() {
   const client = useQueryClient();
   return () => client.invalidateQueries();
-}
-
-export function useLedgerRefresh() {
-  const client = useQueryClient();
-  return () => client.invalidateQueries({ queryKey: [LEDGER] });
 }
 
 /** Once Home has its figures, fetches what the other screens open with, so that they need not wait. */

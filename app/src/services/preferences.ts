@@ -16,7 +16,7 @@ export interface Preferences {
 
 const STORAGE_KEY = 'preferences';
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   appearance: 'system',
   currency: 'R$',

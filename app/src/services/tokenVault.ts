@@ -1,3 +1,5 @@
+import { TurboModuleRegistry } from 'react-native';
+
 export interface TokenVault {
   /** Sent with each sign-in call, to say how the refresh token should travel. */
   headers: Record<string, string>;
@@ -11,14 +13,13 @@ const ENTRY = { service: 'refresh-token' };
 
 let inMemory: string | undefined;
 
-/** Expo Go lacks the native module, and importing it there throws. The token then lasts until the app closes. */
+/**
+ * Expo Go lacks the native module, and the token then lasts until the app closes. It is looked for first,
+ * because Metro makes a failed import fatal even inside a `try`.
+ */
 function keychain(): typeof import('react-native-keychain') | null {
-  try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- must load lazily
-    return require('react-native-keychain') ?? null;
-  } catch {
-    return null;
-  }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- must load lazily
+  return TurboModuleRegistry.get('RNKeychainManager') ? require('react-native-keychain') : null;
 }
 
 export const tokenVault: TokenVault = {

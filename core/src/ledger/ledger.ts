@@ -26,8 +26,6 @@ export const UNIT_TRADE_TYPES = ['buy', 'sell', 'dividend', 'jcp', 'split'] as c
 export const AMOUNT_TRADE_TYPES = ['deposit', 'withdrawal', 'dividend', 'jcp'] as const;
 export type TradeType = (typeof UNIT_TRADE_TYPES)[number] | (typeof AMOUNT_TRADE_TYPES)[number];
 
-export const isMoneyIn = (type: TradeType) => type === 'buy' || type === 'deposit';
-
 export interface UnitMovement {
   type: 'buy' | 'sell';
   day: Day;

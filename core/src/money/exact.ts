@@ -10,12 +10,12 @@ export const MICROS_PER_CENT = 1_000_000;
 export const PRODUCT_PER_CENT = ONE_UNIT * BigInt(MICROS_PER_CENT);
 
 /** Reads a plain decimal such as "12.5" as a whole number of `decimals`-th places. */
-export function scaledDecimal(text: string, decimals: number): bigint {
+function scaledDecimal(text: string, decimals: number): bigint {
   const [whole, fraction = ''] = text.split('.');
   return BigInt(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
 }
 
-export function decimalText(scaled: bigint, decimals: number): string {
+function decimalText(scaled: bigint, decimals: number): string {
   const digits = scaled.toString().padStart(decimals + 1, '0');
   const fraction = digits.slice(-decimals).replace(/0+$/, '');
   return digits.slice(0, -decimals) + (fraction && `.${fraction}`);

@@ -39,8 +39,7 @@ export interface CurveFigures {
 /** `until` leaves out the days that only carry a series forward, and `closedBy` the month still running. */
 export function figuresOf({ from, daily, cumulative }: Curve, until: Day, closedBy: Day): CurveFigures {
   const days = until - from;
-  // A guarded day can lose more than was at work, and a growth below 0 has no yearly rate.
-  const growthBy = (index: number) => Math.max(0, 1 + cumulative[index]);
+  const growthBy = (index: number) => 1 + cumulative[index];
   let peak = 1;
   let worstFall = 0;
   for (let index = 1; index <= days; index++) {

@@ -36,7 +36,8 @@ export function dailyReturnOn(history: History, day: Day): number {
   if (base <= 0) return 0;
   // On a day when most money left, the base is a small remainder that would magnify the move.
   const atWork = Math.max(previous, history.moneyIn[day - history.firstDay]);
-  return (value - base) / (base < atWork / 2 || value === 0 ? atWork : base);
+  // A loss past everything would turn the growth negative, and with it the sign of every later day.
+  return Math.max(-1, (value - base) / (base < atWork / 2 || value === 0 ? atWork : base));
 }
 
 /** The stretches of set flags, each as its first and last index. */

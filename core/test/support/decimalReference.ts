@@ -210,7 +210,7 @@ function snapshots(holdings: HoldingDays[], today: number) {
       date: new Date(day * DAY_MS).toISOString().slice(0, 10),
       valueCents: value.toNumber(),
       netFlowCents: flow.toNumber(),
-      dailyReturn: base.lte(0) ? 0 : value.minus(base).div(divisor).toNumber(),
+      dailyReturn: base.lte(0) ? 0 : Math.max(-1, value.minus(base).div(divisor).toNumber()),
       estimated: estimatedValue.times(2).gt(value),
     });
     previous = value;

@@ -6,8 +6,7 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     contentSecurityPolicy: {
       directives: {
         styleSrc: ["'self'", "'unsafe-inline'"],
-        // Institutions' logos are wherever the operator keeps them.
-        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'", 'data:'],
         // It would break plain HTTP on a home network.
         upgradeInsecureRequests: null,

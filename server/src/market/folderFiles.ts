@@ -17,7 +17,7 @@ const PRICES = 'prices/';
 /** Hidden files, and the names that editors and downloads use until they are done. */
 const UNFINISHED = /^[.~]|~$|\.(tmp|part|partial|crdownload|download)$|^(thumbs\.db|desktop\.ini)$/i;
 
-export const marketFolderOf = ({ dataDir }: Settings) => join(dataDir, 'market');
+const marketFolderOf = ({ dataDir }: Settings) => join(dataDir, 'market');
 
 export const holdsPrices = (path: string) => path.startsWith(PRICES);
 

@@ -6,7 +6,8 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import { stampOf } from './SnapshotStore';
 
-const CACHE_BYTES = 16e6;
+/** Room for what a thousand active investors read. */
+const CACHE_BYTES = 40e6;
 const ENTRY_BYTES = 500;
 /** Below this, compressing saves less than it costs. */
 const SMALLEST_ZIPPED = 4_096;

@@ -11,13 +11,12 @@ import { useMemo, useState } from 'react';
 import { useWording } from '../../contexts/WordingProvider';
 import { marked } from '../../utils/notation';
 import { useSignal } from '../../utils/signal';
-import { BlankSlate } from '../common/BlankSlate';
 import { FactRow } from '../common/rows';
 import { RangePicker } from '../common/Segments';
 import { Caption } from '../common/Words';
 import type { PlotData } from './plot/plotData';
 import { type Scrub, useScrub } from './plot/scrub';
-import { PlotStandIn, TimePlot } from './plot/TimePlot';
+import { NotEnoughHistory, TimePlot } from './plot/TimePlot';
 
 function pricePlot({ firstDate, priceCents, estimated }: PriceHistory, range: RangeName): PlotData {
   const firstDay = toDay(firstDate);
@@ -61,17 +60,7 @@ export function PriceChart({ history, title }: { history: PriceHistory; title: s
     marked(write.roundedPrice(values[day - span.from]), estimated?.[day - span.from]);
   const describe = (day: Day) => `${write.longDate(day)}, ${priceOn(day)}`;
 
-  if (span.to === span.from) {
-    return (
-      <PlotStandIn>
-        <BlankSlate
-          glyph="hourglass"
-          title={t('state.notEnoughHistory')}
-          text={t('state.notEnoughHistoryText')}
-        />
-      </PlotStandIn>
-    );
-  }
+  if (span.to === span.from) return <NotEnoughHistory />;
   return (
     <>
       <FollowingPrice scrub={scrub} restingDay={span.to} priceOn={priceOn} />

@@ -36,7 +36,7 @@ export const PositionRow = memo(function PositionRow({
   const offline = useOffline();
   const { glyph, color } = CLASS_STYLE[position.assetClass];
   const open = () => navigation.navigate('Asset', { id: position.id });
-  const updatable = !position.connectionId && !position.closed;
+  const updatable = !position.connectionId && !position.closed && !offline;
   const facts = [
     position.keptIn === 'units' &&
       `${write.quantity(position.quantity)} × ${write.roundedPrice(position.priceCents)}`,
@@ -73,7 +73,6 @@ export const PositionRow = memo(function PositionRow({
         label={
           updatable ? `${t('holding.update', { name: shortName(position) })}. ${facts.join(', ')}` : null
         }
-        disabled={updatable && offline}
         onPress={updatable ? () => onUpdate(position) : open}
         style={{ marginTop: -14, marginLeft: 48, paddingVertical: 6 }}
       >

@@ -1,4 +1,5 @@
 import { type Position, type Span, toDay } from '@consolidation/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWording } from '../../../contexts/WordingProvider';
 import { useOffline } from '../../../hooks/useReachability';
@@ -13,9 +14,10 @@ import type { Comparison, Performance } from './performance';
 
 const NAMED_AT_FIRST = 3;
 
-/** Names the holdings, largest first. Those that the user keeps by hand are buttons that update them. */
+/** Names the holdings, largest first. A tap asks for the price or, for a synced one, leads to its connection. */
 function PricesWanted({ text, positions }: { text: string; positions: Position[] }) {
   const { t, write } = useWording();
+  const navigation = useNavigation();
   const offline = useOffline();
   const [showingAll, setShowingAll] = useState(false);
   const [updating, setUpdating] = useState<Position | null>(null);
@@ -31,8 +33,12 @@ function PricesWanted({ text, positions }: { text: string; positions: Position[]
             emphasis="plain"
             glyph={position.connectionId ? 'link' : 'create-outline'}
             label={shortName(position) + (position.priceAt ? ` · ${write.date(position.priceAt)}` : '')}
-            disabled={offline || position.connectionId !== null}
-            onPress={() => setUpdating(position)}
+            disabled={offline}
+            onPress={() =>
+              position.connectionId
+                ? navigation.navigate('Tabs', { screen: 'Connections' }, { pop: true })
+                : setUpdating(position)
+            }
           />
         ))}
         {named.length < sorted.length && (

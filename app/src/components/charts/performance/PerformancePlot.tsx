@@ -3,12 +3,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useWording } from '../../../contexts/WordingProvider';
 import { useStatement } from '../../../hooks/usePortfolio';
 import { ActionButton } from '../../common/ActionButton';
-import { BlankSlate } from '../../common/BlankSlate';
 import { Row } from '../../common/layout';
 import type { PlotLine } from '../plot/plotData';
 import { PlotTableSheet } from '../plot/PlotTableSheet';
 import { useScrub } from '../plot/scrub';
-import { PlotStandIn, TimePlot } from '../plot/TimePlot';
+import { NotEnoughHistory, TimePlot } from '../plot/TimePlot';
 import { Legend } from './Legend';
 import { type ChartView, type Performance, plotOf } from './performance';
 import { MethodSheet } from './MethodSheet';
@@ -89,13 +88,7 @@ export function PerformancePlot({
           onSelect={onSelect}
         />
       ) : (
-        <PlotStandIn>
-          <BlankSlate
-            glyph="hourglass"
-            title={t('state.notEnoughHistory')}
-            text={t('state.notEnoughHistoryText')}
-          />
-        </PlotStandIn>
+        <NotEnoughHistory />
       )}
       {controls}
       {drawn && <Legend data={data} scrub={scrub} nameOf={nameOf} textOf={textOf} />}

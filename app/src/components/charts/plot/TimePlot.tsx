@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { panelWidth } from '../../../constants/look';
 import { useWording } from '../../../contexts/WordingProvider';
+import { BlankSlate } from '../../common/BlankSlate';
 import { Crosshair } from './Crosshair';
 import { frameOf, plotHeight } from './frame';
 import type { PlotData } from './plotData';
@@ -15,6 +16,19 @@ const usePlotHeight = () => plotHeight(useWindowDimensions().width, useTheme().t
 /** Holds the plot's place while there is a message instead of lines. */
 export function PlotStandIn({ children }: { children?: ReactNode }) {
   return <View style={{ minHeight: usePlotHeight(), justifyContent: 'center' }}>{children}</View>;
+}
+
+export function NotEnoughHistory() {
+  const { t } = useWording();
+  return (
+    <PlotStandIn>
+      <BlankSlate
+        glyph="hourglass"
+        title={t('state.notEnoughHistory')}
+        text={t('state.notEnoughHistoryText')}
+      />
+    </PlotStandIn>
+  );
 }
 
 type TimePlotProps = Omit<ScrubSurfaceProps, 'span' | 'frame' | 'children'> & {

@@ -25,7 +25,7 @@ const { isolated } = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
     pointerEvents: 'none',
-    ...(Platform.OS === 'web' && { contain: 'strict', willChange: 'transform' }),
+    ...(Platform.OS === 'web' && { contain: 'strict' }),
   },
 });
 
