@@ -260,7 +260,7 @@ test('a benchmark that starts late or ends early says so', async ({ page, stage 
   await expect(text(page, 'CDI has data only from Sep 29, 2026')).toBeVisible();
   await expect(part(page, 'readout-verdict')).toContainText('not enough data');
   await button(page, 'Compare from Sep 29, 2026').click();
-  await expect(part(page, 'readout-verdict')).toContainText(/points above the CDI.*up to Oct 29, 2026/);
+  await expect(part(page, 'readout-verdict')).toContainText(/points above the CDI.*up to Oct\s29,\s2026/);
   await expect(text(page, 'CDI has data until Oct 29, 2026')).toBeVisible();
 });
 

@@ -3,12 +3,12 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { NativeModules, Platform } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getGenericPassword } from 'react-native-keychain';
 import { Root } from '../src/Root';
-import { signIn, signOut } from '../src/services/accountService';
+import { signIn, signOut, signUp } from '../src/services/accountService';
 import { localPushChannel } from '../src/services/pushChannel';
 import { tokenVault } from '../src/services/tokenVault';
 import { investor } from './support/liveBackend';
@@ -139,12 +139,17 @@ test('the statement goes to the share sheet as a file', async () => {
 });
 
 test('a message fired on the push channel is shown once the toggle is on', async () => {
-  await openApp();
+  const ask = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(PermissionsAndroid.RESULTS.GRANTED);
+  // An account of its own, since the other platform's run shares the sample one.
+  const email = `${Platform.OS}@example.com`;
+  await signUp({ email, password: investor.password });
+  render(<Root />);
   await press('Settings');
-  await screen.findByText(investor.email);
+  await screen.findByText(email);
   await press('Sync problems');
   await waitFor(() => {
     localPushChannel.fire({ id: '1', createdAt: '', kind: 'consent_expired', institution: 'Some bank' });
     expect(screen.getByText(/^Your consent for Some bank has expired/)).toBeOnTheScreen();
   });
+  expect(ask).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

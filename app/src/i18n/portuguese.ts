@@ -259,7 +259,7 @@ export const portuguese: Translation<typeof english> = {
     none: 'Não houve esse evento',
   },
   allocation: {
-    largest: 'A maior parte está em {{name}}, com {{share}}.',
+    largest: 'A maior fatia está em {{name}}, com {{share}}.',
     columns: 'Valor hoje, e retorno de {{from}} a {{to}}',
   },
   periods: {

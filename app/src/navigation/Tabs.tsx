@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
@@ -17,7 +18,7 @@ import { AccountScreen } from '../screens/settings/AccountScreen';
 import type { TabParams } from './routeParams';
 
 // Off by default on the web, where a tab behind the open one would stay within the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -12,7 +12,7 @@ import { Legend } from './Legend';
 import { type ChartView, type Performance, plotOf } from './performance';
 import { MethodSheet } from './MethodSheet';
 import { Readout } from './Readout';
-import { dayRemarks, lineFigure, lineName, spanTitle, verdict } from './sentences';
+import { lineFigure, lineName, remarksByDay, spanTitle, verdict } from './sentences';
 
 function useTradesByDate(scope: Scope) {
   const statement = useStatement(false).data;
@@ -61,11 +61,7 @@ export function PerformancePlot({
   const names = new Map(data.lines.map((line) => [line, lineName(line, performance, view, wording)]));
   const nameOf = (line: PlotLine) => names.get(line) ?? line.key;
   const textOf = (line: PlotLine, day: Day) => lineFigure(line, data, day, wording);
-  const remarks = new Map<Day, string>();
-  const remarksOn = (day: Day) => {
-    if (!remarks.has(day)) remarks.set(day, dayRemarks(performance, trades, day, wording).join('\n'));
-    return remarks.get(day) ?? '';
-  };
+  const remarksOn = remarksByDay(performance, trades, wording);
   const figuresOn = (day: Day) => data.lines.map((line) => `${nameOf(line)} ${textOf(line, day)}`);
   const summary = [
     t(`chart.summary.${view}`, { span: spanTitle(performance, isCustom, wording) }),

@@ -14,6 +14,8 @@ import {
 } from './performance';
 
 const TRADES_NAMED = 3;
+/** Over a few days a rate is near 0, and "50,000% of CDI" tells nobody anything. */
+const LARGEST_SPOKEN_RATIO = 10;
 export const NO_FIGURE = '—';
 
 /** Portuguese gives these a feminine article. */
@@ -48,7 +50,7 @@ export function gapSentence(
     ...name,
     points,
   });
-  return gap.ratio === null
+  return gap.ratio === null || gap.ratio >= LARGEST_SPOKEN_RATIO
     ? words
     : `${words} · ${t('verdict.ratio', { ...name, ratio: write.percent(gap.ratio, 0) })}`;
 }
@@ -116,7 +118,7 @@ export function lineFigure(
 }
 
 /** The day's trades or, while they are not at hand, its money in and out. */
-export function dayRemarks(
+function dayRemarks(
   { history }: Performance,
   trades: Map<string, Transaction[]> | null,
   day: Day,
@@ -140,4 +142,18 @@ export function dayRemarks(
   return ofDay.length > TRADES_NAMED
     ? [...named, t('andMore', { number: ofDay.length - TRADES_NAMED })]
     : named;
+}
+
+/** Each day is worded once, since the crosshair asks for it several times in a move. */
+export function remarksByDay(
+  performance: Performance,
+  trades: Map<string, Transaction[]> | null,
+  wording: Wording,
+) {
+  const worded = new Map<Day, string>();
+  return (day: Day) => {
+    const text = worded.get(day) ?? dayRemarks(performance, trades, day, wording).join('\n');
+    worded.set(day, text);
+    return text;
+  };
 }

@@ -26,7 +26,8 @@ function labeller(
   largest: number,
   write: Notation,
 ): (value: number) => string {
-  if (unit === 'return') return (value) => `${write.decimal(value * 100, decimalsOf(step * 100))}%`;
+  if (unit === 'return')
+    return (value) => `${write.decimal(value * 100, value === 0 ? 0 : decimalsOf(step * 100))}%`;
   let power = largest < 1_000_000 ? 0 : Math.min(3, Math.floor(Math.log10(largest / 100) / 3));
   while (power > 0 && decimalsOf(step / 100 / 1000 ** power) > 2) power--;
   const divisor = 100 * 1000 ** power;
@@ -53,7 +54,8 @@ export function valueTicks(
     for (const step of ROUND_FACTORS.map((factor) => factor * power)) {
       const first = Math.floor(low / step + 1e-9);
       const count = Math.ceil(high / step - 1e-9) - first;
-      if (count > Math.max(2, most)) continue;
+      const tooFine = unit === 'return' && decimalsOf(step * 100) > 2;
+      if (count > Math.max(2, most) || tooFine) continue;
       const label = labeller(unit, step, Math.max(-low, high), write);
       return Array.from({ length: count + 1 }, (_, index) => (first + index) * step).map((at) => ({
         at,
