@@ -1,9 +1,7 @@
 export * from './api/bounds';
 export * from './api/entry';
-export * from './api/fields';
 export * from './api/problems';
 export * from './api/replies';
-export * from './api/requests';
 export * from './benchmarks/benchmarkCurve';
 export * from './benchmarks/comparison';
 export * from './calendar/days';
@@ -11,7 +9,6 @@ export * from './calendar/tradingDays';
 export * from './ledger/amendments';
 export * from './ledger/amounts';
 export * from './ledger/entryLedger';
-export * from './ledger/entryRules';
 export * from './ledger/holding';
 export * from './ledger/ledger';
 export * from './ledger/units';
@@ -24,7 +21,38 @@ export * from './returns/history';
 export * from './returns/ranges';
 export * from './returns/reports';
 export * from './sync/facts';
-export * from './sync/feed';
 export * from './sync/reconcile';
 export * from './text/dateText';
 export * from './text/numberText';
+
+// Named, so that the app loads them, and yup with them, only when a form first needs them.
+export {
+  centsField,
+  checked,
+  dateField,
+  exactObject,
+  nameField,
+  priceField,
+  quantityField,
+  rule,
+  splitFactorField,
+  textField,
+  tickerField,
+} from './api/fields';
+export {
+  institutionSchema,
+  resetConfirmSchema,
+  resetRequestSchema,
+  seriesSchema,
+  signInSchema,
+  signUpSchema,
+  tidyEmail,
+  userChangesSchema,
+} from './api/requests';
+export { checkWorth, readEntry } from './ledger/entryRules';
+export {
+  feedHoldingSchema,
+  feedTransactionSchema,
+  type FeedHolding,
+  type FeedTransaction,
+} from './sync/feed';

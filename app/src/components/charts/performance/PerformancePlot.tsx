@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useWording } from '../../../contexts/WordingProvider';
 import { useStatement } from '../../../hooks/usePortfolio';
 import { ActionButton } from '../../common/ActionButton';
+import { AfterFirstPaint } from '../../common/AfterFirstPaint';
 import { Row } from '../../common/layout';
 import type { PlotLine } from '../plot/plotData';
 import { PlotTableSheet } from '../plot/PlotTableSheet';
@@ -88,7 +89,7 @@ export function PerformancePlot({
       )}
       {controls}
       {drawn && <Legend data={data} scrub={scrub} nameOf={nameOf} textOf={textOf} />}
-      {notes}
+      <AfterFirstPaint>{notes}</AfterFirstPaint>
       <Row $spread $wrap>
         <ActionButton
           emphasis="plain"
